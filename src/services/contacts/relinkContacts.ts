@@ -1,0 +1,76 @@
+import {
+  deleteUnreferencedFingerprints,
+  readFingerprints,
+  reassignContactIds,
+  saveFingerprints,
+} from '../database/contactLinkRepository';
+import type { Database } from '../database/database';
+import type { ContactSummary } from './contact';
+import {
+  areFingerprintsEqual,
+  createFingerprint,
+  isStrongMatch,
+  isWeakMatch,
+  matchFingerprints,
+  type Fingerprint,
+} from './fingerprint';
+
+type Fingerprints = ReadonlyMap<string, Fingerprint>;
+
+/**
+ * Makes every stored contact id point at the person it was stored for, given the complete list of
+ * visible `contacts`. Rows of a contact that is not visible are kept. Returns whether any row moved.
+ */
+export function relinkContacts(database: Database, contacts: readonly ContactSummary[]): boolean {
+  const current = new Map(contacts.map((contact) => [contact.id, createFingerprint(contact)]));
+  const stored = readFingerprints(database);
+  const newIdByOldId = findReassignments(stored, current);
+  const changed = filterFingerprints(current, (id, fingerprint) => {
+    const previous = stored.get(id);
+    return !previous || newIdByOldId.has(id) || !areFingerprintsEqual(previous, fingerprint);
+  });
+
+  database.transaction((transaction) => {
+    reassignContactIds(transaction, newIdByOldId);
+    saveFingerprints(transaction, changed);
+    deleteUnreferencedFingerprints(
+      transaction,
+      [...stored.keys()].filter((id) => !current.has(id)),
+    );
+  });
+  return newIdByOldId.size > 0;
+}
+
+function findReassignments(stored: Fingerprints, current: Fingerprints): Map<string, string> {
+  function matchesUnderSameId(id: string, isMatch: typeof isStrongMatch): boolean {
+    const previous = stored.get(id);
+    const present = current.get(id);
+    return previous !== undefined && present !== undefined && isMatch(previous, present);
+  }
+
+  const isUnconfirmed = (id: string): boolean => !matchesUnderSameId(id, isStrongMatch);
+  const unconfirmed = filterFingerprints(stored, isUnconfirmed);
+  if (unconfirmed.size === 0) return new Map();
+  const matches = matchFingerprints(unconfirmed, filterFingerprints(current, isUnconfirmed));
+
+  // An edited contact keeps its own rows, even when the edit makes it resemble a missing contact.
+  const isEditedContact = (id: string): boolean =>
+    !matches.has(id) && matchesUnderSameId(id, isWeakMatch);
+  const newIdByOldId = new Map([...matches].filter(([, newId]) => !isEditedContact(newId)));
+
+  // An id that now belongs to another person is renamed, so its rows never apply to that person.
+  const claimedIds = new Set(newIdByOldId.values());
+  for (const id of unconfirmed.keys()) {
+    const isReused =
+      claimedIds.has(id) || (current.has(id) && !matchesUnderSameId(id, isWeakMatch));
+    if (isReused && !newIdByOldId.has(id)) newIdByOldId.set(id, `detached:${Date.now()}:${id}`);
+  }
+  return newIdByOldId;
+}
+
+function filterFingerprints(
+  fingerprints: Fingerprints,
+  predicate: (id: string, fingerprint: Fingerprint) => boolean,
+): Fingerprints {
+  return new Map([...fingerprints].filter(([id, fingerprint]) => predicate(id, fingerprint)));
+}

@@ -1,0 +1,1 @@
+export const taggingMigration: readonly string[] = [];

@@ -1,0 +1,1 @@
+export const duplicatesMigration: readonly string[] = [];

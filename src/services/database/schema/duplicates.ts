@@ -1,0 +1,3 @@
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+export const duplicatesContactIdColumns: SQLiteColumn[] = [];
