@@ -1,0 +1,33 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { Database } from '../database/database';
+import {
+  deleteRowsOfContacts,
+  readDeletedContacts,
+  removeDeletedContacts,
+} from '../database/recycleBinRepository';
+import { getPlaceholderContactId } from './deletedContactLinks';
+
+export const RETENTION_DAYS = 30;
+
+/** Counts a started day as a whole day, so the result is 0 only once the entry has expired. */
+export function getDaysLeft(deletedAt: number, now: number): number {
+  const elapsedDays = Math.floor(Math.max(0, now - deletedAt) / millisecondsInDay);
+  return Math.max(0, RETENTION_DAYS - elapsedDays);
+}
+
+/** Deletes the snapshots and the people's remaining rows. Call records are kept. */
+export function deleteForever(database: Database, deletedContactIds: readonly number[]): void {
+  if (deletedContactIds.length === 0) return;
+  database.transaction((transaction) => {
+    deleteRowsOfContacts(transaction, deletedContactIds.map(getPlaceholderContactId));
+    removeDeletedContacts(transaction, deletedContactIds);
+  });
+}
+
+export function purgeExpiredContacts(database: Database, now: number): void {
+  const expiredIds = readDeletedContacts(database)
+    .filter((entry) => getDaysLeft(entry.deletedAt, now) === 0)
+    .map((entry) => entry.id);
+  deleteForever(database, expiredIds);
+}
