@@ -113,7 +113,7 @@ function normalizeRows<Row extends ContactRow>(originalRows: Row[], rows: Row[])
     if (isUntouched) return [row];
     if (isRowBlank(row)) return [];
     const { id, ...texts } = row;
-    const trimmedEntries = Object.entries<string>(texts).map(([key, text]) => [key, text.trim()]);
+    const trimmedEntries = Object.entries(texts).map(([key, text]) => [key, String(text).trim()]);
     return [{ ...row, ...Object.fromEntries(trimmedEntries) }];
   });
 }
