@@ -1,0 +1,98 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+
+import { findNumberingPlan, getNumberingPlan, type NumberingPlan } from './numberingPlan';
+
+export interface SplitNumber {
+  /** The digits, * and # as written, without the extension. */
+  digits: string;
+  /** What follows a pause, a wait or an extension marker. */
+  extension: string;
+  /** Null for a service code, or when neither the number nor the default region gives a plan. */
+  plan: NumberingPlan | null;
+  /** `digits` without the exit prefix, calling code and trunk prefix. */
+  nationalNumber: string;
+  isInternational: boolean;
+}
+
+const PLAIN_NUMBER = /^\+?[\d ()-]*$/;
+const EXTENSION_MARKER = /[,;]|ext|分机|分機|转|轉|[xpw](?=[\s.]*\d)/i;
+/** No national number is this long and also starts with its own calling code. */
+const MIN_UNMARKED_INTERNATIONAL_LENGTH = 12;
+
+function removeTrunkPrefix(digits: string, plan: NumberingPlan): string {
+  if (!digits.startsWith(plan.trunkPrefix)) return digits;
+  const nationalNumber = digits.slice(plan.trunkPrefix.length);
+  return plan.nationalLengths.includes(nationalNumber.length) ? nationalNumber : digits;
+}
+
+/** The digits from the calling code on, when `digits` is an international number without a +. */
+function findInternationalDigits(digits: string, homePlan: NumberingPlan): string | null {
+  const exitPrefix = homePlan.exitPrefix.exec(digits)?.[0];
+  if (exitPrefix) return digits.slice(exitPrefix.length);
+  const { callingCode, nationalLengths } = homePlan;
+  const hasCallingCode =
+    digits.startsWith(callingCode) &&
+    nationalLengths.includes(digits.length - callingCode.length) &&
+    (digits.length >= MIN_UNMARKED_INTERNATIONAL_LENGTH ||
+      !nationalLengths.includes(digits.length));
+  return hasCallingCode ? digits : null;
+}
+
+function removeFormatting(text: string): string {
+  return text.replace(/[^\d*#]+/g, '');
+}
+
+/**
+ * Splits a number by its region's dialling rules. A full libphonenumber-js parse is too slow on
+ * Hermes to run on every number of an address book.
+ */
+export function splitPhoneNumber(number: string, defaultRegion: string): SplitNumber {
+  let mainPart = number;
+  let extension = '';
+  let hasPlus = number.startsWith('+');
+  let isServiceCode = false;
+  if (!PLAIN_NUMBER.test(number)) {
+    const text = number.normalize('NFKC');
+    const extensionIndex = text.search(EXTENSION_MARKER);
+    mainPart = extensionIndex === -1 ? text : text.slice(0, extensionIndex);
+    extension = removeFormatting(text.slice(mainPart.length));
+    hasPlus = /^\D*\+/.test(mainPart);
+    isServiceCode = /[*#]/.test(mainPart);
+  }
+  const digits = removeFormatting(mainPart);
+
+  const homePlan = isServiceCode ? null : getNumberingPlan(defaultRegion);
+  const internationalDigits = hasPlus
+    ? digits
+    : homePlan && findInternationalDigits(digits, homePlan);
+  const isInternational = internationalDigits !== null;
+  const plan = isInternational ? findNumberingPlan(internationalDigits) : homePlan;
+  const nationalDigits = internationalDigits?.slice(plan?.callingCode.length) ?? digits;
+  const nationalNumber = plan ? removeTrunkPrefix(nationalDigits, plan) : nationalDigits;
+  return { digits, extension, plan, nationalNumber, isInternational };
+}
+
+/**
+ * A key that is equal for two numbers exactly when they are the same whole number, extension
+ * included, whatever the formatting. Returns '' when `number` has no digits.
+ */
+export function getPhoneKey(number: string, defaultRegion: string): string {
+  if (!/[\d０-９]/.test(number)) return '';
+  const { plan, nationalNumber, extension } = splitPhoneNumber(number, defaultRegion);
+  const key = plan ? `+${plan.callingCode}${nationalNumber}` : nationalNumber;
+  return extension === '' ? key : `${key};${extension}`;
+}
+
+/**
+ * Groups the digits of a valid number. The result always dials the same as `number`: anything that
+ * formatting would change, beyond spaces and punctuation, is returned as written.
+ */
+export function formatPhoneNumber(number: string, defaultRegion: string): string {
+  const text = number.trim();
+  if (!PLAIN_NUMBER.test(text)) return text;
+  const region = isSupportedCountry(defaultRegion) ? defaultRegion : undefined;
+  const parsed = parsePhoneNumberFromString(text, region);
+  if (!parsed?.isValid()) return text;
+  const formatted = text.startsWith('+') ? parsed.formatInternational() : parsed.formatNational();
+  return removeFormatting(formatted) === removeFormatting(text) ? formatted : text;
+}

@@ -1,0 +1,33 @@
+import { pinyin } from 'pinyin-pro';
+
+import { type NameToken, setMainReading } from './nameToken';
+import { toSimplified } from './simplifiedForms';
+
+/** 行 reads "hang" in the names of banks and shops, most of which pinyin-pro lacks. */
+const SHOP_SUFFIX = /[招农中交分支总商洋车琴表茶酒米药金当卖]行(?![政为动程星者健])/g;
+
+function getWordReadings(word: string): string[] {
+  const simplified = toSimplified(word);
+  const readings = pinyin(simplified, { type: 'array', toneType: 'none', v: true });
+  for (const match of simplified.matchAll(SHOP_SUFFIX)) {
+    readings[Array.from(simplified.slice(0, match.index)).length + 1] = 'hang';
+  }
+  return readings;
+}
+
+/**
+ * Selects the readings that the surrounding word requires, as in 重庆 and 银行.
+ * `tokens` are adjacent Han characters of `text`.
+ */
+export function applyWordReadings(text: string, tokens: readonly NameToken[]): void {
+  const first = tokens[0];
+  const last = tokens[tokens.length - 1];
+  if (!first || !last || first === last) return;
+  if (tokens.every((token) => token.readings.length === 1)) return;
+
+  const readings = getWordReadings(text.slice(first.start, last.end));
+  tokens.forEach((token, index) => {
+    const reading = readings[index];
+    if (reading && token.readings.includes(reading)) setMainReading(token, reading);
+  });
+}
