@@ -51,7 +51,7 @@ export function toDialString(text: string): string {
 }
 
 function convertVanityNumber(match: string, before: string, code: string, word: string): string {
-  const digits = toKeypadDigits(word.replace(/[ .-]/g, '').toLowerCase());
+  const digits = toKeypadDigits(word);
   if (digits.length < VANITY_SUBSCRIBER_LENGTH) return match;
   return `${before}${code}${digits.slice(0, VANITY_SUBSCRIBER_LENGTH)}`;
 }
