@@ -1,0 +1,11 @@
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from '../platform/system';
+
+export const clipboard: Clipboard = {
+  readText: () => getStringAsync(),
+
+  async writeText(text) {
+    await setStringAsync(text);
+  },
+};
