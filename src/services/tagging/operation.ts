@@ -91,3 +91,19 @@ export function findUndoneOperationIds(newestFirst: readonly Operation[]): Set<n
   }
   return undoneIds;
 }
+
+const RESUMABLE_KINDS: readonly OperationRequest['kind'][] = [
+  'batch',
+  'clearMatched',
+  'clearAll',
+  'restore',
+  'undo',
+];
+
+export function isResumable({ request, finishedAt, remainingCount }: Operation): boolean {
+  return finishedAt === null && remainingCount > 0 && RESUMABLE_KINDS.includes(request.kind);
+}
+
+export function getCompletedCount({ counts }: Operation): number {
+  return counts.written + counts.unchanged + counts.skipped + counts.failed;
+}

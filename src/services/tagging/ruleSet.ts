@@ -27,6 +27,8 @@ export interface UserRuleSet {
   components: RuleComponent[];
 }
 
+export type RuleSetFields = Pick<UserRuleSet, 'name' | 'components'>;
+
 /** `components` is in priority order: earlier tags are written first. */
 export type RuleSet = BuiltInRuleSet | UserRuleSet;
 

@@ -23,6 +23,10 @@ export const EMPTY_TAG_STATE: TagState = {
   wasCleared: false,
 };
 
+export function toUntaggedState(state: TagState | null): TagState {
+  return { ...(state ?? EMPTY_TAG_STATE), status: 'pending', appliedTags: [] };
+}
+
 export interface NicknameBackup {
   contactId: string;
   originalNickname: string | null;

@@ -1,0 +1,31 @@
+import type { TokenizedName } from '../names/tokenizeName';
+import type { NicknameRecord, WritePlan } from './nicknamePlan';
+import { removeTags } from './nicknameText';
+import type { RuleComponent } from './ruleSet';
+import { toUntaggedState } from './tagState';
+import { listTagSuggestions } from './tagSuggestions';
+
+/**
+ * Removes the tags that the app recorded writing. Only a contact with no record, as after a
+ * reinstall, loses the words that equal a tag of `components`, compared with case.
+ */
+export function planClearMatched(
+  current: NicknameRecord,
+  name: TokenizedName,
+  components: readonly RuleComponent[],
+): WritePlan {
+  const tags = current.state?.appliedTags ?? listMatchingTags(name, components);
+  const nickname = removeTags(current.nickname, tags);
+  if (nickname === current.nickname) return { action: 'write', ...current };
+  return { action: 'write', nickname, state: toUntaggedState(current.state) };
+}
+
+export function planClearAll(current: NicknameRecord): WritePlan {
+  if (current.nickname === null) return { action: 'write', ...current };
+  const state = { ...toUntaggedState(current.state), wasCleared: true };
+  return { action: 'write', nickname: null, state };
+}
+
+function listMatchingTags(name: TokenizedName, components: readonly RuleComponent[]): string[] {
+  return listTagSuggestions(name, components).map((suggestion) => suggestion.tag);
+}
