@@ -1,7 +1,7 @@
-import type { NameFields } from './displayName';
+import { layOutName, type NameFields } from './displayName';
 import type { NameToken } from './nameToken';
 import { hasEastAsianScript } from './scripts';
-import { tokenizeName } from './tokenizeName';
+import { splitTokens } from './splitTokens';
 
 function getFirstCharacter(displayName: string, token: NameToken): string {
   const [character = ''] = displayName.slice(token.start, token.end).normalize('NFKC');
@@ -11,21 +11,20 @@ function getFirstCharacter(displayName: string, token: NameToken): string {
 }
 
 /**
- * One character for an East Asian name (the surname's, if there is one), else the initials of the
+ * The last character of a Chinese name, the first of a Chinese company, else the initials of the
  * first and last words. Returns '' when the name has no letters.
  */
 export function getAvatarInitials(contact: NameFields): string {
-  const { displayName, tokens } = tokenizeName({
-    ...contact,
-    phoneticGiven: '',
-    phoneticFamily: '',
-  });
+  const { displayName, segments } = layOutName(contact);
+  const tokens = segments.flatMap(({ text, part, start }) => splitTokens(text, part, start));
   const first = tokens[0];
   const last = tokens[tokens.length - 1];
   if (!first || !last) return '';
 
-  const surname = tokens.find((token) => token.isHan && token.part === 'family');
-  const initial = getFirstCharacter(displayName, surname ?? first);
-  if (first === last || hasEastAsianScript(displayName)) return initial;
-  return initial + getFirstCharacter(displayName, last);
+  if (hasEastAsianScript(displayName)) {
+    const lastHan = tokens.filter((token) => token.isHan && token.part !== 'company').pop();
+    return getFirstCharacter(displayName, lastHan ?? first);
+  }
+  const initial = getFirstCharacter(displayName, first);
+  return first === last ? initial : initial + getFirstCharacter(displayName, last);
 }
