@@ -1,3 +1,4 @@
+import { splitPhoneNumber } from '../contacts/phoneNumber';
 import {
   findNameIndex,
   loadChinaTable,
@@ -7,8 +8,9 @@ import {
 
 export type RegionLanguage = 'en' | 'zh';
 
-const CHINA_NUMBER = /^\+86(1[3-9]\d{9}|(?:10|[2-9]\d)\d{7,9})$/;
-const NORTH_AMERICA_NUMBER = /^\+1([2-9]\d\d[2-9]\d{6})$/;
+const CHINA_MOBILE_NUMBER = /^1[3-9]\d{9}$/;
+const CHINA_LANDLINE_NUMBER = /^(10|[2-9]\d)\d{7,9}$/;
+const NORTH_AMERICA_NUMBER = /^[2-9]\d\d[2-9]\d{6}$/;
 
 /**
  * Returns the short name of the place where `number` was issued, or null when it is unknown.
@@ -19,23 +21,18 @@ export function getHomeRegion(
   defaultRegion: string,
   language: RegionLanguage,
 ): string | null {
-  const internationalNumber = toInternationalNumber(number, defaultRegion);
-
-  const chinaNumber = CHINA_NUMBER.exec(internationalNumber)?.[1];
-  if (chinaNumber) return findPlaceName(loadChinaTable(), chinaNumber, language);
-
-  const northAmericaNumber = NORTH_AMERICA_NUMBER.exec(internationalNumber)?.[1];
-  if (northAmericaNumber) {
-    return findPlaceName(loadNorthAmericaTable(), northAmericaNumber, language);
+  const { plan, digits, nationalNumber } = splitPhoneNumber(number, defaultRegion);
+  if (plan?.callingCode === '86') {
+    // Without a trunk prefix or a calling code, a landline's first digits are not an area code.
+    const isLandline = digits !== nationalNumber && CHINA_LANDLINE_NUMBER.test(nationalNumber);
+    if (isLandline || CHINA_MOBILE_NUMBER.test(nationalNumber)) {
+      return findPlaceName(loadChinaTable(), nationalNumber, language);
+    }
+  }
+  if (plan?.callingCode === '1' && NORTH_AMERICA_NUMBER.test(nationalNumber)) {
+    return findPlaceName(loadNorthAmericaTable(), nationalNumber, language);
   }
   return null;
-}
-
-function toInternationalNumber(number: string, defaultRegion: string): string {
-  const digits = number.replace(/[,;x].*|[^\d+]/gi, '').replace(/^00/, '+');
-  if (digits.startsWith('+')) return digits;
-  if (defaultRegion === 'CN') return /^(0|1[3-9])/.test(digits) ? digits.replace(/^0?/, '+86') : '';
-  return ['US', 'CA'].includes(defaultRegion) ? digits.replace(/^1?/, '+1') : '';
 }
 
 function findPlaceName(

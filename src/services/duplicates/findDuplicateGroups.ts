@@ -1,0 +1,121 @@
+import type { ContactSummary } from '../contacts/contact';
+import { getPhoneKey } from '../contacts/phoneNumber';
+import { getDisplayName } from '../names/displayName';
+import { forEachInSlices } from '../scheduling/forEachInSlices';
+import { createTimeSlicer } from '../scheduling/timeSlicer';
+import { findRoot, isClustered, linkNodes, MAX_NAME_COUNT, type ClusterNode } from './clusters';
+import type { DuplicateGroup, Evidence } from './duplicateGroup';
+import { getEmailKey, getNameKey } from './matchKeys';
+
+/** The contacts that have one value in common. */
+interface Bucket extends Evidence {
+  nodes: ClusterNode[];
+}
+
+type BucketsByKey = Map<string, Bucket>;
+
+/**
+ * Finds the contacts that share a number, an email address or a name, in linear time and in time
+ * slices. No contact is in two groups. Groups that need no review come first.
+ *
+ * Links are made from the strongest evidence to the weakest:
+ * 1. A number or address that only a few names share links all its contacts.
+ * 2. A switchboard number or shared mailbox links only contacts of the same name.
+ * 3. A name links only contacts that are in no group yet, so a namesake never joins a real pair.
+ */
+export async function findDuplicateGroups(
+  contacts: readonly ContactSummary[],
+  { defaultRegion }: { defaultRegion: string },
+): Promise<DuplicateGroup[]> {
+  const slicer = createTimeSlicer();
+  const nodes: ClusterNode[] = [];
+  const phoneBuckets: BucketsByKey = new Map();
+  const emailBuckets: BucketsByKey = new Map();
+  const nameBuckets: BucketsByKey = new Map();
+
+  await forEachInSlices(contacts, slicer, (contact) => {
+    const node = { contact, nameKey: getNameKey(contact), parent: null, cluster: null };
+    nodes.push(node);
+    for (const { number } of contact.phones) {
+      addToBucket(phoneBuckets, getPhoneKey(number, defaultRegion), node, 'phone', number);
+    }
+    for (const { address } of contact.emails) {
+      addToBucket(emailBuckets, getEmailKey(address), node, 'email', address.trim());
+    }
+    addToBucket(nameBuckets, node.nameKey, node, 'name', getDisplayName(contact));
+  });
+
+  const valueMatches = listMatches(phoneBuckets).concat(listMatches(emailBuckets));
+  const nameMatches = listMatches(nameBuckets);
+  const sharedValueNamesakes: ClusterNode[][] = [];
+  await forEachInSlices(valueMatches, slicer, (bucket) => {
+    const nodesByName = partitionNodes(bucket.nodes, (node) => node.nameKey);
+    nodesByName.delete('');
+    if (nodesByName.size <= MAX_NAME_COUNT) linkNodes(bucket.nodes, null);
+    else nodesByName.forEach((namesakes) => sharedValueNamesakes.push(namesakes));
+  });
+  await forEachInSlices(sharedValueNamesakes, slicer, (namesakes) => {
+    linkNodes(namesakes, 'sharedValue');
+  });
+  await forEachInSlices(nameMatches, slicer, (bucket) => {
+    const ungroupedNodes = bucket.nodes.filter((node) => !isClustered(node));
+    linkNodes(ungroupedNodes, 'nameOnly');
+  });
+
+  const groupsByRoot = createGroups(nodes);
+  await forEachInSlices(valueMatches.concat(nameMatches), slicer, ({ kind, value, nodes }) => {
+    partitionNodes(nodes.filter(isClustered), findRoot).forEach((members, root) => {
+      if (members.length > 1) groupsByRoot.get(root)?.evidence.push({ kind, value });
+    });
+  });
+
+  const groups = [...groupsByRoot.values()];
+  return [
+    ...groups.filter((group) => group.reviewReason === null),
+    ...groups.filter((group) => group.reviewReason !== null),
+  ];
+}
+
+function addToBucket(
+  buckets: BucketsByKey,
+  key: string,
+  node: ClusterNode,
+  kind: Evidence['kind'],
+  value: string,
+): void {
+  if (key === '') return;
+  const bucket = buckets.get(key);
+  if (!bucket) buckets.set(key, { kind, value, nodes: [node] });
+  // A contact that lists one value twice is not its own duplicate.
+  else if (bucket.nodes[bucket.nodes.length - 1] !== node) bucket.nodes.push(node);
+}
+
+function listMatches(buckets: BucketsByKey): Bucket[] {
+  return Array.from(buckets.values()).filter((bucket) => bucket.nodes.length > 1);
+}
+
+function partitionNodes<Key>(
+  nodes: readonly ClusterNode[],
+  getKey: (node: ClusterNode) => Key,
+): Map<Key, ClusterNode[]> {
+  const nodesByKey = new Map<Key, ClusterNode[]>();
+  for (const node of nodes) {
+    const key = getKey(node);
+    const partition = nodesByKey.get(key);
+    if (partition) partition.push(node);
+    else nodesByKey.set(key, [node]);
+  }
+  return nodesByKey;
+}
+
+function createGroups(nodes: readonly ClusterNode[]): Map<ClusterNode, DuplicateGroup> {
+  const groupsByRoot = new Map<ClusterNode, DuplicateGroup>();
+  partitionNodes(nodes.filter(isClustered), findRoot).forEach((members, root) => {
+    groupsByRoot.set(root, {
+      contacts: members.map((node) => node.contact),
+      evidence: [],
+      reviewReason: root.cluster?.reviewReason ?? null,
+    });
+  });
+  return groupsByRoot;
+}

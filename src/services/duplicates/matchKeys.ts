@@ -1,0 +1,36 @@
+import type { ContactSummary } from '../contacts/contact';
+import { getDisplayName } from '../names/displayName';
+
+const NON_ASCII_CHARACTER = /[^ -~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const WORD_SEPARATORS = /[\s.,·・-]+/;
+const HAN_CHARACTER = /[\u3400-\u9fff]/;
+
+/** Removes the differences of case, accents and character width. */
+export function foldText(text: string): string {
+  const unaccentedText = NON_ASCII_CHARACTER.test(text)
+    ? text.normalize('NFKD').replace(COMBINING_MARKS, '').replace(/’/g, "'")
+    : text;
+  return unaccentedText.toLowerCase();
+}
+
+/** Equal for texts that differ only in case, accents, width, spacing or word separators. */
+export function getTextKey(text: string): string {
+  return foldText(text).split(WORD_SEPARATORS).join('');
+}
+
+/**
+ * Equal for two spellings of one name, and empty for a contact with no name. Word order counts only
+ * in Chinese, because other names are often stored with the given and family fields swapped.
+ */
+export function getNameKey(contact: ContactSummary): string {
+  const name = foldText(getDisplayName(contact));
+  const words = name.split(WORD_SEPARATORS);
+  const key = (HAN_CHARACTER.test(name) ? words : words.sort()).join('');
+  // The suffix tells John Smith Jr. from his father.
+  return key && contact.nameSuffix ? key + getTextKey(contact.nameSuffix) : key;
+}
+
+export function getEmailKey(address: string): string {
+  return address.trim().toLowerCase();
+}

@@ -1,0 +1,35 @@
+import { readExistingContact } from '../contacts/verifiedWrites';
+import type { Database } from '../database/database';
+import { readTagState } from '../database/tagStateRepository';
+import type { AddressBook } from '../platform/addressBook';
+import { getUserNickname } from '../tagging/userNickname';
+import type { MergeSource } from './mergePlan';
+
+export interface MergeDependencies {
+  database: Database;
+  addressBook: AddressBook;
+  defaultRegion: string;
+}
+
+/** Rejects with the code `notFound` when the contact no longer exists. */
+export async function readMergeSource(
+  { database, addressBook }: MergeDependencies,
+  contactId: string,
+): Promise<MergeSource> {
+  const contact = await readExistingContact(addressBook, contactId);
+  const appliedTags = readTagState(database, contactId)?.appliedTags ?? [];
+  return {
+    contact,
+    photo: await addressBook.readPhoto(contactId),
+    userNickname: getUserNickname(contact.nickname, appliedTags),
+  };
+}
+
+export async function readMergeSources(
+  dependencies: MergeDependencies,
+  contactIds: readonly string[],
+): Promise<MergeSource[]> {
+  const sources: MergeSource[] = [];
+  for (const contactId of contactIds) sources.push(await readMergeSource(dependencies, contactId));
+  return sources;
+}

@@ -1,0 +1,53 @@
+import type { Contact } from '../contacts/contact';
+import {
+  areBirthdaysEqual,
+  areRowsEqual,
+  type ContactRow,
+  type TextField,
+} from '../contacts/contactFields';
+import { removeTags, splitWords } from '../tagging/nicknameText';
+import { NAME_FIELDS } from './mergePlan';
+import { findMissingRows } from './mergeRows';
+
+/** The fields of each set revert together, so an edited name is never left half reverted. */
+const TEXT_FIELD_SETS: readonly (readonly TextField[])[] = [
+  NAME_FIELDS,
+  ['company'],
+  ['department'],
+  ['jobTitle'],
+  ['note'],
+];
+
+/**
+ * Returns `current` without what a merge added when it turned `before` into `after`. A value that
+ * was edited since the merge stays as edited.
+ */
+export function planUndo(
+  { before, after }: { before: Contact; after: Contact },
+  current: Contact,
+  defaultRegion: string,
+): Contact {
+  function removeAddedRows<Row extends ContactRow>(getRows: (contact: Contact) => Row[]): Row[] {
+    const addedRows = findMissingRows(getRows(before), getRows(after), defaultRegion);
+    return getRows(current).filter((row) => !addedRows.some((added) => areRowsEqual(added, row)));
+  }
+
+  const uneditedFields = TEXT_FIELD_SETS.filter((fields) =>
+    fields.every((field) => current[field] === after[field]),
+  ).flat();
+  // A merge only appends to the nickname.
+  const addedWords = splitWords(after.nickname).slice(splitWords(before.nickname).length);
+
+  return {
+    ...current,
+    ...Object.fromEntries(uneditedFields.map((field) => [field, before[field]])),
+    phones: removeAddedRows((contact) => contact.phones),
+    emails: removeAddedRows((contact) => contact.emails),
+    addresses: removeAddedRows((contact) => contact.addresses),
+    websites: removeAddedRows((contact) => contact.websites),
+    birthday: areBirthdaysEqual(current.birthday, after.birthday)
+      ? before.birthday
+      : current.birthday,
+    nickname: removeTags(current.nickname, addedWords),
+  };
+}
