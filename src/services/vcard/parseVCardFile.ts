@@ -1,0 +1,72 @@
+import type { JobControl } from '../scheduling/jobControl';
+import { assertByteCountWithinLimit, assertCardCountWithinLimit } from './limits';
+import type { ParsedVCardFile } from './parsedCard';
+import { createCardSplitter } from './parsing/cardSplitter';
+import { createFileDecoder } from './parsing/fileDecoder';
+import { createLineReader } from './parsing/lineReader';
+import { parseCard } from './parsing/parseCard';
+import { createPropertyParser } from './parsing/propertyParser';
+
+const CHUNK_BYTE_COUNT = 8 * 1024;
+const PROGRESS_TOTAL = 100;
+/** The share of `PROGRESS_TOTAL` that splitting the file into cards takes. */
+const SPLIT_PROGRESS = 50;
+
+/**
+ * Reads vCard 2.1, 3.0 and 4.0. Malformed cards are returned in `skippedCards`.
+ *
+ * @throws VCardLimitError when the file is past a limit. No other content throws.
+ */
+export function parseVCardFile(bytes: Uint8Array): ParsedVCardFile {
+  const steps = parseInSteps(bytes);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** `parseVCardFile` without blocking the UI. Resolves to null when the job is cancelled. */
+export async function parseVCardFileInSlices(
+  bytes: Uint8Array,
+  jobControl: JobControl,
+): Promise<ParsedVCardFile | null> {
+  const steps = parseInSteps(bytes);
+  let step = steps.next();
+  while (!step.done) {
+    await jobControl.reportProgress(Math.floor(step.value), PROGRESS_TOTAL);
+    if (jobControl.isCancelled()) return null;
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/**
+ * Yields its progress after each short step. It splits the whole file before it parses any card,
+ * so that a file with too many cards is refused early.
+ */
+function* parseInSteps(bytes: Uint8Array): Generator<number, ParsedVCardFile> {
+  assertByteCountWithinLimit(bytes.length);
+  const decoder = createFileDecoder(bytes);
+  const cardSplitter = createCardSplitter();
+  const lineReader = createLineReader(cardSplitter.addLine);
+  const { rawCards } = cardSplitter;
+
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    lineReader.write(decoder.decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT)));
+    assertCardCountWithinLimit(rawCards.length);
+    yield (offset / bytes.length) * SPLIT_PROGRESS;
+  }
+  lineReader.end();
+  assertCardCountWithinLimit(rawCards.length);
+
+  const parseProperties = createPropertyParser();
+  const result: ParsedVCardFile = { cards: [], skippedCards: [] };
+  let position = 0;
+  for (const { lines, defect } of rawCards) {
+    position += 1;
+    const card = parseCard({ position, defect, properties: parseProperties(lines) }, decoder);
+    if ('reason' in card) result.skippedCards.push(card);
+    else result.cards.push(card);
+    yield SPLIT_PROGRESS + (position / rawCards.length) * (PROGRESS_TOTAL - SPLIT_PROGRESS);
+  }
+  return result;
+}

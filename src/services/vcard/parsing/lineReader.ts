@@ -1,0 +1,94 @@
+const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;
+const CARD_END = /^END:VCARD/i;
+const TRAILING_ESCAPE = /=[0-9A-F]{2}=$/i;
+const INDENTED_ESCAPE = /^[ \t]=/;
+
+export interface LineReader {
+  write(chunk: string): void;
+  end(): void;
+}
+
+/**
+ * Calls `onLine` with each unfolded, non-empty line. Lines can end in CRLF, LF, CR or, after a
+ * second conversion to Windows line endings, CRCRLF.
+ */
+export function createLineReader(onLine: (line: string) => void): LineReader {
+  const unfolder = createUnfolder(onLine);
+  /** The text after the last LF. */
+  let remainder = '';
+
+  function addLinesSeparatedByCr(text: string): void {
+    let end = text.length;
+    while (text[end - 1] === '\r') end -= 1;
+    const line = text.slice(0, end);
+    if (line.includes('\r')) line.split('\r').forEach(unfolder.addLine);
+    else unfolder.addLine(line);
+  }
+
+  return {
+    write(chunk) {
+      let start = 0;
+      for (let end = chunk.indexOf('\n'); end !== -1; end = chunk.indexOf('\n', start)) {
+        addLinesSeparatedByCr(remainder + chunk.slice(start, end));
+        remainder = '';
+        start = end + 1;
+      }
+      // A file with CR line endings has no LF, and must not accumulate in `remainder`.
+      const lastLine = /\r[^\r]+\r*$/.exec(chunk.slice(start));
+      if (lastLine) {
+        addLinesSeparatedByCr(remainder + chunk.slice(start, start + lastLine.index));
+        remainder = lastLine[0].slice(1);
+      } else {
+        remainder += chunk.slice(start);
+      }
+    },
+    end() {
+      addLinesSeparatedByCr(remainder);
+      unfolder.flush();
+    },
+  };
+}
+
+interface Unfolder {
+  addLine(line: string): void;
+  flush(): void;
+}
+
+/** Joins folded lines, and quoted-printable lines that end in a soft line break (`=`). */
+function createUnfolder(onLine: (line: string) => void): Unfolder {
+  let unfoldedLine = '';
+  /** Null until a part of `unfoldedLine` ends in `=`, since few lines need the test. */
+  let isQuotedPrintable: boolean | null = null;
+  /** The previous line, if it ended in a soft line break. */
+  let softBreakLine: string | null = null;
+
+  function flush(): void {
+    if (unfoldedLine !== '') onLine(unfoldedLine);
+    unfoldedLine = '';
+    isQuotedPrintable = null;
+  }
+
+  function addLine(line: string): void {
+    let part = line;
+    if (softBreakLine !== null && !CARD_END.test(line)) {
+      // A space after a soft line break is text, unless it indents a run of escapes.
+      if (INDENTED_ESCAPE.test(line) && TRAILING_ESCAPE.test(softBreakLine)) part = line.slice(1);
+    } else if (line[0] === ' ' || line[0] === '\t') {
+      part = line.slice(1);
+    } else if (line !== '') {
+      flush();
+    }
+
+    softBreakLine = null;
+    if (part[part.length - 1] === '=') {
+      isQuotedPrintable ??= QUOTED_PRINTABLE_HEADER.test(unfoldedLine + part);
+      if (isQuotedPrintable) {
+        softBreakLine = part;
+        part = part.slice(0, -1);
+      }
+    }
+    unfoldedLine += part;
+  }
+
+  return { addLine, flush };
+}
