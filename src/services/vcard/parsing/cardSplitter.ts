@@ -2,14 +2,13 @@ import type { SkipReason } from '../parsedCard';
 
 /** Concatenated files have a byte order mark, raw or decoded, before a BEGIN. */
 const BEGIN_LINE = /^(?:\xef\xbb\xbf|\ufeff)*BEGIN\s*:\s*VCARD\s*$/i;
+const BEGIN_INITIALS = 'Bb\xef\ufeff';
 /** A file with no final newline leaves the next file's BEGIN at the end of its last line. */
 const TRAILING_BEGIN = /BEGIN\s*:\s*VCARD\s*$/i;
 const END_LINE = /^END\s*:\s*VCARD/i;
 const VERSION_LINE = /^VERSION:/i;
 const AGENT_LINE = /^AGENT(?:;[^:]*)?:\s*(?:BEGIN:VCARD)?$/i;
 const IDENTITY_LINE = /^(?:N|FN|ORG|TEL|EMAIL)[;:]/i;
-/** The first characters of the lines above. Checking them spares most lines every pattern. */
-const DELIMITER_INITIALS = new Set('BbEeVv\xef\ufeff');
 
 export interface RawCard {
   /** The unfolded lines between BEGIN and END, without those of nested AGENT cards. */
@@ -52,26 +51,30 @@ export function createCardSplitter(): CardSplitter {
     }
   }
 
-  /** Returns false when `line` is content. */
+  /** Returns false when `line` is content. Comparing the initial spares most lines a pattern. */
   function handleDelimiter(line: string): boolean {
-    if (END_LINE.test(line)) {
+    const initial = line[0] ?? '';
+    if ((initial === 'E' || initial === 'e') && END_LINE.test(line)) {
       endCard();
-      if (TRAILING_BEGIN.test(line)) beginCard();
+      if (line.length > 'END:VCARD'.length && TRAILING_BEGIN.test(line)) beginCard();
       return true;
     }
-    if (openCard ? BEGIN_LINE.test(line) : TRAILING_BEGIN.test(line)) {
+    const isBegin = openCard
+      ? BEGIN_INITIALS.includes(initial) && BEGIN_LINE.test(line)
+      : line === 'BEGIN:VCARD' || TRAILING_BEGIN.test(line);
+    if (isBegin) {
       beginCard();
       return true;
     }
     // Inside a card, a trailing BEGIN can be the text of a note. VERSION shows that it is not.
-    if (previousLine !== '' && VERSION_LINE.test(line) && TRAILING_BEGIN.test(previousLine)) {
-      beginCard();
+    if (initial === 'V' && previousLine !== '' && VERSION_LINE.test(line)) {
+      if (TRAILING_BEGIN.test(previousLine)) beginCard();
     }
     return false;
   }
 
   function addLine(line: string): void {
-    if ((!openCard || DELIMITER_INITIALS.has(line.charAt(0))) && handleDelimiter(line)) {
+    if (handleDelimiter(line)) {
       previousLine = '';
       return;
     }

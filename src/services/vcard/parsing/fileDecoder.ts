@@ -5,12 +5,15 @@ import {
   normalizeEncoding,
   TextDecoder,
 } from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 
 import type { SkipReason } from '../parsedCard';
 
 /** Non-ASCII bytes, and the escape byte with which ISO-2022-JP leaves ASCII. */
 const NEEDS_DECODING = /[^\x00-\x1a\x1c-\x7f]/;
 const REPLACEMENT_CHARACTER = '\ufffd';
+
+type ByteDecoder = (bytes: Uint8Array) => string;
 
 export class TextDecodingError extends Error {
   readonly reason: Extract<SkipReason, 'invalidEncoding' | 'unknownCharset'>;
@@ -42,17 +45,19 @@ export interface FileDecoder {
 export function createFileDecoder(bytes: Uint8Array): FileDecoder {
   const bomEncoding = getBOMEncoding(bytes);
   const utf16Decoder = bomEncoding?.startsWith('utf-16') ? new TextDecoder(bomEncoding) : null;
-  const decodersByCharset = new Map<string, InstanceType<typeof TextDecoder>>();
+  // Calling the UTF-8 function directly is much faster on Hermes than a TextDecoder.
+  const decodersByCharset = new Map<string, ByteDecoder>([['utf-8', utf8toString]]);
 
   function decodeRawText(rawText: string, charset: string): string {
     if (!NEEDS_DECODING.test(rawText)) return rawText;
     try {
-      let decoder = decodersByCharset.get(charset);
-      if (!decoder) {
-        decoder = new TextDecoder(charset, { fatal: true, ignoreBOM: true });
-        decodersByCharset.set(charset, decoder);
+      let decodeBytes = decodersByCharset.get(charset);
+      if (!decodeBytes) {
+        const decoder = new TextDecoder(charset, { fatal: true });
+        decodeBytes = (valueBytes) => decoder.decode(valueBytes);
+        decodersByCharset.set(charset, decodeBytes);
       }
-      return decoder.decode(isomorphicEncode(rawText));
+      return decodeBytes(isomorphicEncode(rawText));
     } catch {
       const isKnownCharset = normalizeEncoding(charset) !== null;
       throw new TextDecodingError(isKnownCharset ? 'invalidEncoding' : 'unknownCharset', charset);

@@ -58,7 +58,7 @@ function applyParameter(header: Header, parameter: string): void {
   const equalsIndex = parameter.indexOf('=');
   const name = equalsIndex === -1 ? 'TYPE' : parameter.slice(0, equalsIndex).trim().toUpperCase();
   const value = parameter.slice(equalsIndex + 1).replace(/"/g, '');
-  if (name === 'CHARSET') header.charset = value || DEFAULT_CHARSET;
+  if (name === 'CHARSET') header.charset = value.toLowerCase() || DEFAULT_CHARSET;
   else if (name !== 'TYPE' && name !== 'ENCODING') header.parameters.set(name, value);
   else if (/^\s*QUOTED-PRINTABLE\s*$/i.test(value)) header.isQuotedPrintable = true;
   else if (/^\s*(?:B|BASE64)\s*$/i.test(value)) header.isBase64 = true;

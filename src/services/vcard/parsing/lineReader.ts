@@ -1,6 +1,7 @@
 const QUOTED_PRINTABLE_HEADER = /^[^:]*QUOTED-PRINTABLE/i;
 const CARD_END = /^END:VCARD/i;
 const TRAILING_ESCAPE = /=[0-9A-F]{2}=$/i;
+const LAST_CR_LINE = /\r[^\r]+\r*$/;
 const INDENTED_ESCAPE = /^[ \t]=/;
 
 export interface LineReader {
@@ -14,33 +15,31 @@ export interface LineReader {
  */
 export function createLineReader(onLine: (line: string) => void): LineReader {
   const unfolder = createUnfolder(onLine);
-  /** The text after the last LF. */
+  /** The text after the last line ending, which the next chunk continues. */
   let remainder = '';
 
   function addLinesSeparatedByCr(text: string): void {
-    let end = text.length;
-    while (text[end - 1] === '\r') end -= 1;
-    const line = text.slice(0, end);
-    if (line.includes('\r')) line.split('\r').forEach(unfolder.addLine);
-    else unfolder.addLine(line);
+    text.replace(/\r\r?$/, '').split('\r').forEach(unfolder.addLine);
   }
 
   return {
     write(chunk) {
       let start = 0;
       for (let end = chunk.indexOf('\n'); end !== -1; end = chunk.indexOf('\n', start)) {
-        addLinesSeparatedByCr(remainder + chunk.slice(start, end));
+        const line = remainder + chunk.slice(start, chunk[end - 1] === '\r' ? end - 1 : end);
+        if (line.includes('\r')) addLinesSeparatedByCr(line);
+        else unfolder.addLine(line);
         remainder = '';
         start = end + 1;
       }
       // A file with CR line endings has no LF, and must not accumulate in `remainder`.
-      const lastLine = /\r[^\r]+\r*$/.exec(chunk.slice(start));
-      if (lastLine) {
-        addLinesSeparatedByCr(remainder + chunk.slice(start, start + lastLine.index));
-        remainder = lastLine[0].slice(1);
-      } else {
-        remainder += chunk.slice(start);
+      const tail = chunk.slice(start);
+      const lastLineStart = tail.includes('\r') ? tail.search(LAST_CR_LINE) + 1 : 0;
+      if (lastLineStart > 0) {
+        addLinesSeparatedByCr(remainder + tail.slice(0, lastLineStart));
+        remainder = '';
       }
+      remainder += tail.slice(lastLineStart);
     },
     end() {
       addLinesSeparatedByCr(remainder);

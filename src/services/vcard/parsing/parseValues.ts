@@ -7,7 +7,7 @@ const BASE64_DATA_URI_PREFIX = /^\s*data\\?:[^,]*;base64\\?,/i;
 
 /** Converts a `tel:` URI to a dialable number, with its extension after a wait (`;`). */
 export function parsePhoneNumber(text: string): string {
-  if (!TEL_SCHEME.test(text)) return text;
+  if (!text.includes(':') || !TEL_SCHEME.test(text)) return text;
   const uri = text
     .replace(TEL_SCHEME, '')
     .replace(/%([2-7][0-9A-F])/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
@@ -18,7 +18,7 @@ export function parsePhoneNumber(text: string): string {
 }
 
 export function parseEmailAddress(text: string): string {
-  return text.replace(MAILTO_SCHEME, '');
+  return text.includes(':') ? text.replace(MAILTO_SCHEME, '') : text;
 }
 
 /**

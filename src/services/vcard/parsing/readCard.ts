@@ -91,7 +91,7 @@ export function readCard(
 }
 
 function getLabel({ appleLabels, reader }: CardDraft, { header }: Property): string {
-  const appleLabel = reader.readText(appleLabels?.get(header.group));
+  const appleLabel = appleLabels && reader.readText(appleLabels.get(header.group));
   return appleLabel ? parseAppleLabel(appleLabel) : readLabel(header, reader.decoder);
 }
 

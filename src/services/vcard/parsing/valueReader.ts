@@ -12,7 +12,7 @@ export class ValueReader {
 
   constructor(decoder: FileDecoder, version: string) {
     this.decoder = decoder;
-    this.escapePattern = version.trim() === '2.1' ? LEGACY_ESCAPE : ESCAPE;
+    this.escapePattern = version.startsWith('2.1') ? LEGACY_ESCAPE : ESCAPE;
   }
 
   /** Keeps surrounding whitespace. */
@@ -29,20 +29,17 @@ export class ValueReader {
   readComponents(property: Property | undefined, separator: ';' | ',' = ';'): string[] {
     if (!property) return [];
     const text = this.decode(property);
-    if (!text.includes('\\')) return text.split(separator).map(trim);
-
+    const hasEscapes = text.includes('\\');
     const components: string[] = [];
-    let start = 0;
-    for (let index = 0; index < text.length; index++) {
-      if (text[index] === '\\') {
-        index += 1;
-      } else if (text[index] === separator) {
-        components.push(text.slice(start, index));
-        start = index + 1;
-      }
+    // On Hermes, this loop is faster than `split` and `map`.
+    for (let start = 0, end = -1; start < text.length; start = end + 1) {
+      do end = text.indexOf(separator, end + 1);
+      while (hasEscapes && isEscaped(text, end));
+      if (end === -1) end = text.length;
+      const component = end > start ? text.slice(start, end).trim() : '';
+      components.push(hasEscapes ? this.unescape(component).trim() : component);
     }
-    components.push(text.slice(start));
-    return components.map((component) => this.unescape(component).trim());
+    return components;
   }
 
   private decode({ header, rawValue }: Property): string {
@@ -58,6 +55,9 @@ function resolveEscape(_: string, character: string): string {
   return character === 'n' || character === 'N' ? '\n' : character;
 }
 
-function trim(text: string): string {
-  return text.trim();
+/** A character is escaped when an odd number of backslashes precede it. */
+function isEscaped(text: string, index: number): boolean {
+  let backslashCount = 0;
+  while (text[index - backslashCount - 1] === '\\') backslashCount += 1;
+  return backslashCount % 2 === 1;
 }

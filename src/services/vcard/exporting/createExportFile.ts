@@ -1,0 +1,58 @@
+import { format } from 'date-fns';
+
+import { readExistingContact } from '../../contacts/verifiedWrites';
+import { readAppliedTags } from '../../database/tagStateRepository';
+import { AddressBookError } from '../../platform/addressBook';
+import type { OutgoingFile } from '../../platform/fileTransfer';
+import type { JobControl } from '../../scheduling/jobControl';
+import { getUserNickname } from '../../tagging/userNickname';
+import { readGroupNamesByContactId } from '../categories';
+import type { TransferDependencies } from '../transferDependencies';
+import { formatCard } from './formatCard';
+
+export interface ExportRequest {
+  contactIds: readonly string[];
+  /** False removes from each nickname the tags that the app wrote. */
+  includeTags: boolean;
+}
+
+export interface ExportResult {
+  file: OutgoingFile;
+  exportedCount: number;
+  /** Contacts that were deleted meanwhile or could not be read. They are not in the file. */
+  unreadableIds: string[];
+}
+
+/** Resolves to null when the job is cancelled, and rejects when permission is lost. */
+export async function createExportFile(
+  { addressBook, database }: TransferDependencies,
+  { contactIds, includeTags }: ExportRequest,
+  jobControl: JobControl,
+): Promise<ExportResult | null> {
+  const groupNamesById = readGroupNamesByContactId(database);
+  const omittedTagsById = includeTags ? new Map<string, string[]>() : readAppliedTags(database);
+  const cards: string[] = [];
+  const unreadableIds: string[] = [];
+
+  for (const contactId of contactIds) {
+    try {
+      const contact = await readExistingContact(addressBook, contactId);
+      const nickname = getUserNickname(contact.nickname, omittedTagsById.get(contactId) ?? []);
+      const photo = await addressBook.readPhoto(contactId);
+      const groupNames = groupNamesById.get(contactId) ?? [];
+      cards.push(formatCard({ contact: { ...contact, nickname }, groupNames, photo }));
+    } catch (error) {
+      if (!(error instanceof AddressBookError) || error.code === 'permissionDenied') throw error;
+      unreadableIds.push(contactId);
+    }
+    await jobControl.reportProgress(cards.length + unreadableIds.length, contactIds.length);
+    if (jobControl.isCancelled()) return null;
+  }
+
+  const name = `contacts-${format(Date.now(), 'yyyy-MM-dd-HHmm')}.vcf`;
+  return {
+    file: { name, mimeType: 'text/vcard', text: cards.join('') },
+    exportedCount: cards.length,
+    unreadableIds,
+  };
+}
