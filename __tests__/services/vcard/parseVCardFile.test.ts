@@ -79,6 +79,7 @@ describe('encodings', () => {
     ['a soft line break inside a character', 'N;QUOTED-PRINTABLE:=E5=BC=\r\n=A0;=e4=b8=89', '张三'],
     ['an indented soft line break', 'N;ENCODING=QUOTED-PRINTABLE:=E5=BC=\r\n =A0', '张'],
     ['a space after a soft line break', 'N;ENCODING=QUOTED-PRINTABLE:van=\r\n Dyke', 'van Dyke'],
+    ['a padded soft line break', 'N;ENCODING=QUOTED-PRINTABLE:=E5=BC=  \r\n=A0', '张'],
     ['a soft line break before END', 'N;ENCODING=QUOTED-PRINTABLE:=E5=BC=A0=', '张'],
     ['GB2312', 'N;LANGUAGE=zh-cn;CHARSET=gb2312:\xd5\xc5;\xc8\xfd', '张三'],
     ['quoted-printable GBK', 'N;CHARSET=GBK;ENCODING=QUOTED-PRINTABLE:=D5=C5;=C8=FD', '张三'],

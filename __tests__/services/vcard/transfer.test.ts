@@ -193,6 +193,15 @@ describe('createExportFile', () => {
     expect(await exportText(dependencies)).toContain('PHOTO;ENCODING=b;TYPE=JPEG:AQID\r\n');
   });
 
+  test.each([
+    [true, 'NICKNAME:Countess AB\r\n'],
+    [false, 'NICKNAME:Countess\r\n'],
+  ])('with includeTags %s writes %j', async (includeTags, expectedLine) => {
+    const dependencies = await createDependencies([createAda({ nickname: 'Countess' })]);
+    await TAGALL(dependencies);
+    expect(await exportText(dependencies, includeTags)).toContain(expectedLine);
+  });
+
   test('reports a contact that no longer exists and exports the rest', async () => {
     const request = { contactIds: ['deleted', 'ada'], includeTags: true };
     const dependencies = await createDependencies([createAda()]);

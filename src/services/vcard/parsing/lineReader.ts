@@ -79,11 +79,13 @@ function createUnfolder(onLine: (line: string) => void): Unfolder {
     }
 
     softBreakLine = null;
-    if (part[part.length - 1] === '=') {
+    const lastCharacter = part[part.length - 1];
+    // Mail transports can pad a line with spaces after its soft line break (RFC 2045).
+    if (lastCharacter === '=' || (lastCharacter === ' ' && part.trimEnd().endsWith('='))) {
       isQuotedPrintable ??= QUOTED_PRINTABLE_HEADER.test(unfoldedLine + part);
       if (isQuotedPrintable) {
-        softBreakLine = part;
-        part = part.slice(0, -1);
+        softBreakLine = part.trimEnd();
+        part = softBreakLine.slice(0, -1);
       }
     }
     unfoldedLine += part;
