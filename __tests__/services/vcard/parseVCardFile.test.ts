@@ -37,17 +37,22 @@ describe('file structure', () => {
     expect([getNames(result), result.skippedCards]).toEqual([['ByronAda', '张三'], []]);
   });
 
-  test.each(['\r\n', '\n', '\r', '\r\r\n'])('joins lines across chunks with ending %j', (ending) => {
-    // The card's length is odd, so the chunk boundaries fall at many different offsets in it.
-    const card = createCard('N;ENCODING=QUOTED-PRINTABLE:=E5=BC=', '=A0;A', ' b');
-    const text = card.replaceAll('\r\n', ending);
-    const oddLengthText = text.length % 2 === 1 ? text : text.replace('N;', 'N;;');
-    expect(getNames(parseText(oddLengthText.repeat(9000)))).toEqual(Array(9000).fill('张Ab'));
-  });
+  test.each(['\r\n', '\n', '\r', '\r\r\n'])(
+    'joins lines across chunks with ending %j',
+    (ending) => {
+      // The card's length is odd, so the chunk boundaries fall at many different offsets in it.
+      const card = createCard('N;ENCODING=QUOTED-PRINTABLE:=E5=BC=', '=A0;A', ' b');
+      const text = card.replaceAll('\r\n', ending);
+      const oddLengthText = text.length % 2 === 1 ? text : text.replace('N;', 'N;;');
+      expect(getNames(parseText(oddLengthText.repeat(9000)))).toEqual(Array(9000).fill('张Ab'));
+    },
+  );
 
   test('does not attribute the properties of a nested AGENT card to the outer card', () => {
     const agent = createVersionedCard('2.1', 'N:Agent;Ann', 'TEL:555-0199').trimEnd();
-    const { cards } = parseText(createVersionedCard('2.1', 'N:Byron;Ada', 'AGENT:', agent, 'TEL:1'));
+    const { cards } = parseText(
+      createVersionedCard('2.1', 'N:Byron;Ada', 'AGENT:', agent, 'TEL:1'),
+    );
     expect(cards.map(({ contact }) => contact.phones)).toEqual([[{ label: 'other', number: '1' }]]);
   });
 

@@ -11,6 +11,12 @@ import { runImport } from '../../../src/services/vcard/importing/runImport';
 import { parseVCardFile } from '../../../src/services/vcard/parseVCardFile';
 import { createJobControl } from '../../support/createJobControl';
 import { createPerson } from '../../support/createPerson';
+import {
+  CLEAR_MATCHED,
+  createSingleRequest,
+  createTaggingFixture,
+  LETTERS,
+} from '../../support/createTaggingFixture';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { createCard, encodeUtf8 } from '../../support/vcardFixtures';
 
@@ -18,7 +24,8 @@ const ADA_LINES = ['N:Byron;Ada;;;', 'TEL;TYPE=CELL:(415) 555-0100'];
 const ADA = createCard(...ADA_LINES);
 const GRACE = createCard('N:Hopper;Grace;;;', 'TEL:415-555-0101');
 const PHOTO_LINE = 'PHOTO;ENCODING=b:AQID';
-const createAda = (fields = {}) => createPerson('Ada Byron', '+14155550100', { id: 'ada', ...fields });
+const createAda = (fields = {}) =>
+  createPerson('Ada Byron', '+14155550100', { id: 'ada', ...fields });
 
 async function createDependencies(contacts = []) {
   const addressBook = new InMemoryAddressBook(contacts);
@@ -65,6 +72,15 @@ describe('planImport', () => {
     const text = await exportText(dependencies);
     await dependencies.addressBook.setNickname('ada', laterNickname);
     expect(await planText(dependencies, text)).toMatchObject(NOTHING_TO_WRITE);
+  });
+
+  test('recognizes an export after custom tags were cleared', async () => {
+    const { dependencies, runRequest } = await createTaggingFixture([createAda()]);
+    await runRequest(createSingleRequest({ customTags: ['maths'] }));
+    const text = await exportText(dependencies);
+    await runRequest(CLEAR_MATCHED);
+    const plan = await planText({ ...dependencies, defaultRegion: 'US' }, text);
+    expect(plan).toMatchObject(NOTHING_TO_WRITE);
   });
 
   test.each([
@@ -197,8 +213,10 @@ describe('createExportFile', () => {
     [true, 'NICKNAME:Countess AB\r\n'],
     [false, 'NICKNAME:Countess\r\n'],
   ])('with includeTags %s writes %j', async (includeTags, expectedLine) => {
-    const dependencies = await createDependencies([createAda({ nickname: 'Countess' })]);
-    await TAGALL(dependencies);
+    const { dependencies, runRequest } = await createTaggingFixture([
+      createAda({ nickname: 'Countess' }),
+    ]);
+    await runRequest(LETTERS);
     expect(await exportText(dependencies, includeTags)).toContain(expectedLine);
   });
 

@@ -27,7 +27,9 @@ export function insertMemberships(database: Database, memberships: readonly Memb
   }
 
   database.transaction((transaction) => {
-    const idsByKey = new Map(readGroups(transaction).map(({ id, name }) => [name.toLowerCase(), id]));
+    const idsByKey = new Map(
+      readGroups(transaction).map(({ id, name }) => [name.toLowerCase(), id]),
+    );
     for (const [key, { name, contactIds }] of groupsByKey) {
       const groupId = idsByKey.get(key) ?? insertGroup(transaction, name);
       insertGroupMembers(transaction, groupId, contactIds);

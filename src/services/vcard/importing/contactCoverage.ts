@@ -5,6 +5,7 @@ import { getDisplayName } from '../../names/displayName';
 import { generateTags } from '../../tagging/generateTags';
 import { splitWords } from '../../tagging/nicknameText';
 import { RULE_COMPONENTS } from '../../tagging/ruleSet';
+import type { TagState } from '../../tagging/tagState';
 
 const DETAIL_FIELDS = [
   'namePrefix',
@@ -19,6 +20,7 @@ const DETAIL_FIELDS = [
 export interface CoverageOptions {
   defaultRegion: string;
   supportsNotes: boolean;
+  tagStates: ReadonlyMap<string, TagState>;
 }
 
 /** Finds the entries that already hold everything that a card says. */
@@ -29,13 +31,14 @@ export interface CoverageIndex<Entry> {
 }
 
 /** Returns '' for a contact with no name or company. */
-export function getNameKey(contact: ContactSummary): string {
+export function getNormalizedName(contact: ContactSummary): string {
   return normalizeText(getDisplayName(contact));
 }
 
 export function createCoverageIndex<Entry extends { contact: ContactSummary }>({
   defaultRegion,
   supportsNotes,
+  tagStates,
 }: CoverageOptions): CoverageIndex<Entry> {
   const entriesByKey = new Map<string, Set<Entry>>();
 
@@ -54,7 +57,7 @@ export function createCoverageIndex<Entry extends { contact: ContactSummary }>({
       return [...rarest].filter(
         (entry) =>
           others.every((entries) => entries.has(entry)) &&
-          coversNickname(entry.contact, contact) &&
+          coversNickname(entry.contact, contact, tagStates.get(entry.contact.id)?.customTags) &&
           (!supportsNotes || coversNote(entry.contact, contact)),
       );
     },
@@ -71,18 +74,22 @@ function getDetailKeys(contact: ContactSummary, defaultRegion: string): string[]
     ),
     ...DETAIL_FIELDS.filter((field) => contact[field]).map((field) => `${field}:${contact[field]}`),
   ];
-  const nameKey = getNameKey(contact);
+  const nameKey = getNormalizedName(contact);
   return details.map((detail) => `${nameKey}\n${normalizeText(detail)}`);
 }
 
-/** Generated tags do not count: they may have been cleared or rewritten since an export. */
-function coversNickname(existing: ContactSummary, incoming: ContactSummary): boolean {
+/** Tags do not count: they may have been cleared or rewritten since an export. */
+function coversNickname(
+  existing: ContactSummary,
+  incoming: ContactSummary,
+  customTags?: readonly string[],
+): boolean {
   const existingWords = splitWords(existing.nickname?.toLowerCase() ?? null);
   const missingWords = splitWords(incoming.nickname).filter(
     (word) => !existingWords.includes(word.toLowerCase()),
   );
   if (missingWords.length === 0) return true;
-  const tags = generateTags(incoming, RULE_COMPONENTS);
+  const tags = generateTags(incoming, RULE_COMPONENTS, customTags);
   return missingWords.every((word) => tags.includes(word));
 }
 

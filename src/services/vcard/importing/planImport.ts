@@ -1,11 +1,12 @@
 import type { Contact, ContactSummary } from '../../contacts/contact';
 import { areBirthdaysEqual } from '../../contacts/contactFields';
+import { readTagStates } from '../../database/tagStateRepository';
 import { hasErrorCode, type AddressBook } from '../../platform/addressBook';
 import type { JobControl } from '../../scheduling/jobControl';
 import { readGroupNamesByContactId } from '../categories';
 import type { ParsedCard, ParsedVCardFile } from '../parsedCard';
 import type { TransferDependencies } from '../transferDependencies';
-import { createCoverageIndex, getNameKey } from './contactCoverage';
+import { createCoverageIndex, getNormalizedName } from './contactCoverage';
 import type { Addition, ImportItem, ImportPlan, Supplement } from './importPlan';
 
 /**
@@ -20,21 +21,25 @@ export async function planImport(
   { cards, skippedCards }: ParsedVCardFile,
   jobControl: JobControl,
 ): Promise<ImportPlan | null> {
-  const options = { defaultRegion, supportsNotes: addressBook.supportsNotes };
+  const options = {
+    defaultRegion,
+    supportsNotes: addressBook.supportsNotes,
+    tagStates: readTagStates(database),
+  };
   const contacts = await addressBook.listContacts();
   const groupNamesById = readGroupNamesByContactId(database);
   const totalCount = contacts.length + cards.length;
   let completedCount = 0;
 
   const existingIndex = createCoverageIndex<{ contact: ContactSummary }>(options);
-  const existingNameKeys = new Set<string>();
+  const existingNames = new Set<string>();
   for (const contact of contacts) {
     existingIndex.add({ contact });
-    existingNameKeys.add(getNameKey(contact));
+    existingNames.add(getNormalizedName(contact));
     await jobControl.reportProgress(++completedCount, totalCount);
     if (jobControl.isCancelled()) return null;
   }
-  existingNameKeys.delete('');
+  existingNames.delete('');
 
   const additionIndex = createCoverageIndex<Addition>(options);
   const additions: Addition[] = [];
@@ -64,7 +69,7 @@ export async function planImport(
       mergeItem(earlierAddition, card);
       return;
     }
-    const addition = { ...card, hasNamesake: existingNameKeys.has(getNameKey(card.contact)) };
+    const addition = { ...card, hasNamesake: existingNames.has(getNormalizedName(card.contact)) };
     additions.push(addition);
     additionIndex.add(addition);
   }

@@ -19,7 +19,10 @@ export function createLineReader(onLine: (line: string) => void): LineReader {
   let remainder = '';
 
   function addLinesSeparatedByCr(text: string): void {
-    text.replace(/\r\r?$/, '').split('\r').forEach(unfolder.addLine);
+    text
+      .replace(/\r\r?$/, '')
+      .split('\r')
+      .forEach(unfolder.addLine);
   }
 
   return {

@@ -95,7 +95,9 @@ function getLabel({ appleLabels, reader }: CardDraft, { header }: Property): str
   return appleLabel ? parseAppleLabel(appleLabel) : readLabel(header, reader.decoder);
 }
 
-function createTextHandler(field: 'phoneticGiven' | 'phoneticFamily' | 'jobTitle'): PropertyHandler {
+function createTextHandler(
+  field: 'phoneticGiven' | 'phoneticFamily' | 'jobTitle',
+): PropertyHandler {
   return ({ contact, reader }, property) => (contact[field] ||= reader.readText(property));
 }
 
