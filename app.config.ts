@@ -9,6 +9,8 @@ const APPLICATION_ID = 'app.ninekey.dialer';
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECORD_AUDIO',
+  'android.permission.VIBRATE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
 ];
 
 /** Metro and the developer menu need these. Without INTERNET, ML Kit cannot send its metrics. */
@@ -74,7 +76,8 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: applicationId,
       // Apple grants this entitlement on request, so development builds sign without it.
-      accessesContactNotes: !isDevelopment,
+      // `accessesContactNotes` would have no effect: the expo-contacts plugin ignores it.
+      entitlements: isDevelopment ? {} : { 'com.apple.developer.contacts.notes': true },
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...englishLocale.ios,

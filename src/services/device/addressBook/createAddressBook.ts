@@ -13,7 +13,10 @@ import { createIosBackend } from './iosBackend';
  */
 function hasNotesEntitlement(): boolean {
   const iosConfig = Constants.expoConfig?.ios;
-  return iosConfig?.accessesContactNotes === true && iosConfig.bundleIdentifier === applicationId;
+  return (
+    iosConfig?.entitlements?.['com.apple.developer.contacts.notes'] === true &&
+    iosConfig.bundleIdentifier === applicationId
+  );
 }
 
 export function createAddressBook(): AddressBook {
