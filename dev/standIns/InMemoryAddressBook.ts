@@ -1,6 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import {
+  createContact,
   toContactSummary,
   type Contact,
   type ContactPatch,
@@ -168,7 +169,7 @@ export class InMemoryAddressBook implements AddressBook {
   }
 
   private toReadResult(contact: Contact): Contact {
-    return this.supportsNotes ? contact : { ...contact, note: '' };
+    return createContact(this.supportsNotes ? contact : { ...contact, note: '' });
   }
 
   private getContact(contactId: string): Contact {
