@@ -1,0 +1,17 @@
+export const access = {
+  welcomeTitle: '按两下，就找到人',
+  welcomeMessage: '九键拨号需要访问通讯录，才能搜索联系人和写入标签。',
+  searchTitle: '在拨号盘上输入姓名',
+  searchMessage: '首字母、全拼、英文名或部分号码都可以。',
+  tagTitle: '写入搜索标签，随时撤销',
+  tagMessage: '标签写在昵称里，原昵称会先备份。',
+  privacyTitle: '一切都在本机完成',
+  privacyMessage: '无需账号，不联网，不收集数据。',
+  deniedTitle: '通讯录权限未开启',
+  deniedMessage: '九键拨号需要访问通讯录，才能搜索联系人和写入标签。请在系统设置中开启后返回。',
+  limited: '九键拨号只能看到你共享的联系人。',
+  limitedAction: '更改',
+  loading: '正在读取联系人…',
+  loadFailedTitle: '无法读取联系人',
+  loadFailedMessage: '通讯录没有响应，没有任何内容被改动。',
+};
