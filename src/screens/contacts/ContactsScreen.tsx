@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { useTranslation } from '../../components/TranslationContext';
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('tabs.contacts')} />}>{null}</Screen>;
+}

@@ -1,0 +1,3 @@
+export function ResumePrompt(): null {
+  return null;
+}

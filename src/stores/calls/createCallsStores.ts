@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '../storeDependencies';
+
+export interface CallsStores {}
+
+export function createCallsStores(dependencies: StoreDependencies): CallsStores {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '../storeDependencies';
+
+export interface TaggingStores {}
+
+export function createTaggingStores(dependencies: StoreDependencies): TaggingStores {
+  return {};
+}

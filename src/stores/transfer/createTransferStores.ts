@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '../storeDependencies';
+
+export interface TransferStores {}
+
+export function createTransferStores(dependencies: StoreDependencies): TransferStores {
+  return {};
+}
