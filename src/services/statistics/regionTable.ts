@@ -27,7 +27,8 @@ export const OFFSET_DIGIT_COUNT = 3;
 export const OFFSET_FIELD_WIDTH = 2;
 export const MAX_AREA_CODE_LENGTH = 3;
 
-/* eslint-disable @typescript-eslint/no-require-imports -- `import` would load them at start-up. */
+// Each table is required on first use, because an `import` would evaluate it at start-up.
+
 export function loadChinaTable(): RegionTable {
   return require('./chinaRegions.generated.json');
 }
@@ -35,7 +36,6 @@ export function loadChinaTable(): RegionTable {
 export function loadNorthAmericaTable(): RegionTable {
   return require('./northAmericaRegions.generated.json');
 }
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Returns the index into `table.names` for `nationalNumber`, or null for an unknown prefix. */
 export function findNameIndex(table: RegionTable, nationalNumber: string): number | null {
