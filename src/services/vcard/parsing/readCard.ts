@@ -152,7 +152,7 @@ function applyOrganization({ contact, reader }: CardDraft, property: Property): 
 
 function applyNote({ contact, reader }: CardDraft, property: Property): void {
   const note = reader.readMultilineText(property);
-  if (note !== contact.note) contact.note = contact.note ? `${contact.note}\n${note}` : note;
+  if (note !== contact.note) contact.note += contact.note ? `\n${note}` : note;
 }
 
 function applyBirthday({ card, contact, reader }: CardDraft, property: Property): void {
