@@ -1,0 +1,64 @@
+import { HAN, LATIN, splitWords } from './cardText';
+import { CREDENTIAL, GENERATION_SUFFIX, NAME_PARTICLE, NAME_PREFIX } from './nameVocabulary';
+import { containsLegalForm, containsRole, LATIN_TITLE_START } from './vocabulary';
+
+const MAX_NAME_WORDS = 5;
+
+const SEGMENT_SEPARATOR_PATTERN = new RegExp(`[|/·•:,${HAN}]+| - |\\s{3,}`);
+const BRACKETED_PATTERN = /\([^)]*\)|["“][^"”]*["”]/g;
+const PREFIX_PATTERN = new RegExp(`^(?:${NAME_PREFIX}\\.?\\s+)+`, 'i');
+const CREDENTIALS_PATTERN = new RegExp(`(?:\\s+${CREDENTIAL}\\.?)+$`);
+const GENERATION_COMMA_PATTERN = new RegExp(`,(?= ${GENERATION_SUFFIX}\\b)`);
+/** The title starts at the third word or later, so that Lisa Head keeps her surname. */
+const TRAILING_TITLE_PATTERN = new RegExp(`^(\\S+(?: \\S+)+?) ${LATIN_TITLE_START}\\b.*`, 'i');
+const TITLE_START_PATTERN = new RegExp(`^${LATIN_TITLE_START}\\b`, 'i');
+const WORD_PATTERN = new RegExp(`^[${LATIN}][${LATIN}'.-]*$`);
+const PARTICLE_PATTERN = new RegExp(`^${NAME_PARTICLE}$`);
+
+function isCapitalized(word: string): boolean {
+  return word.charAt(0) !== word.charAt(0).toLowerCase();
+}
+
+function hasNameForm(text: string): boolean {
+  const words = splitWords(text);
+  const nameWords = words.filter((word) => !PARTICLE_PATTERN.test(word));
+  const hasConsistentCase = nameWords.every(isCapitalized) || text === text.toLowerCase();
+  return (
+    words.length >= 2 &&
+    words.length <= MAX_NAME_WORDS &&
+    words.every((word) => WORD_PATTERN.test(word)) &&
+    words.some((word) => word.length > 2 || /[a-z]/.test(word)) &&
+    hasConsistentCase &&
+    !TITLE_START_PATTERN.test(text)
+  );
+}
+
+function removeTitleAndCredentials(segment: string): string {
+  const text = splitWords(segment).join(' ').replace(PREFIX_PATTERN, '');
+  const textWithoutTitle = containsRole(text) ? text.replace(TRAILING_TITLE_PATTERN, '$1') : text;
+  return textWithoutTitle.replace(CREDENTIALS_PATTERN, '');
+}
+
+/** Returns the parts of `line` that have the form of a personal name in Latin letters. */
+export function findLatinNames(line: string): string[] {
+  const segments = line
+    .replace(GENERATION_COMMA_PATTERN, '')
+    .replace(/, (?=\S+$)/, (comma) => (containsLegalForm(line) ? ' ' : comma))
+    .split(SEGMENT_SEPARATOR_PATTERN);
+  return segments
+    .map((segment) => segment.replace(/^\s*\((.*)\)\s*$/, '$1').replace(BRACKETED_PATTERN, ' '))
+    .map(removeTitleAndCredentials)
+    .filter(hasNameForm);
+}
+
+/** Converts a name that is set in one case to ordinary capitalization, and keeps any other. */
+export function capitalizeName(name: string): string {
+  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name;
+  const capitalizedWords = splitWords(name.toLowerCase()).map((word, index, words) => {
+    if (/^(?:ii|iii|iv)$/.test(word)) return word.toUpperCase();
+    if (index > 0 && index < words.length - 1 && PARTICLE_PATTERN.test(word)) return word;
+    return word.replace(/(^mc|^|['.-])(.)/g, (_, boundary: string, letter: string) =>
+      (boundary === 'mc' ? 'Mc' : boundary) + letter.toUpperCase());
+  });
+  return capitalizedWords.join(' ');
+}
