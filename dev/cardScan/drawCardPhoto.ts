@@ -1,3 +1,4 @@
+import type { TextLine } from '../../src/services/platform/textReader';
 import type { CardLayoutName, SampleCard } from './sampleCard';
 
 export const PHOTO_WIDTH = 1400;
@@ -64,4 +65,19 @@ export function drawCardPhoto(card: SampleCard, variant: number): string {
       ${drawBlock(card.details, positions.details, ink)}
     </g>
   </svg>`;
+}
+
+/** Returns what a recognizer that makes no errors would read from the photo of `card`. */
+export function getPrintedLines(card: SampleCard): TextLine[] {
+  const positions = BLOCK_POSITIONS[card.layout];
+  const blockNames = (['brand', 'person', 'details'] as const).toSorted(
+    (upper, lower) => positions[upper][1] - positions[lower][1],
+  );
+  return blockNames.flatMap((blockName) =>
+    card[blockName].map((line, index) => {
+      const [, , fontSize] = positions[blockName];
+      const height = index === 0 ? fontSize : Math.min(fontSize, SMALL_FONT_SIZE);
+      return { text: line.replace('\t', ' '), height };
+    }),
+  );
 }

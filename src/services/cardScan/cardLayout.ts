@@ -1,5 +1,5 @@
-import anyAscii from 'any-ascii';
-import { pinyin } from 'pinyin-pro';
+import { createContact } from '../contacts/contact';
+import { tokenizeName } from '../names/tokenizeName';
 
 export interface CardLine {
   /** Normalized, and without emails or websites. */
@@ -21,8 +21,7 @@ const MIN_ACRONYM_LENGTH = 3;
 
 /** Spells `text` in lower-case ASCII, with one item for each word or Chinese character. */
 export function spellWords(text: string): string[] {
-  const romanizedText = pinyin(text, { toneType: 'none', nonZh: 'consecutive', surname: 'head', v: true });
-  return anyAscii(romanizedText).toLowerCase().replace(/'/g, '').match(/[a-z0-9]+/g) ?? [];
+  return tokenizeName(createContact({ givenName: text })).tokens.map((token) => token.spelling);
 }
 
 export function getInitials(words: readonly string[]): string {

@@ -14,8 +14,8 @@ export function normalizeCardText(text: string): string {
     .normalize('NFKC')
     .replace(/[‐-―−]/g, '-')
     .replace(/[‘’`]/g, "'")
-    .replace(/[【〔[]/g, '(')
-    .replace(/[】〕\]]/g, ')')
+    .replace(/[【〔〈[]/g, '(')
+    .replace(/[】〕〉\]]/g, ')')
     .replace(SPACED_CAPITALS_PATTERN, (capitals) => capitals.replace(/ /g, ''))
     .trim();
 }

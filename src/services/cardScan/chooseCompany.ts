@@ -69,7 +69,7 @@ function findSegments({ lines }: CardLayout, names: NameCandidate[]): Segment[] 
       .filter((column) => !containsFieldLabel(column) && !isAddress(column))
       .flatMap(splitScripts)
       .map((text) => removeLeadingTitle(text).replace(EDGE_NOISE_PATTERN, ''))
-      .filter((text) => WORD_PATTERN.test(text) && !/\d{4}|@/.test(text))
+      .filter((text) => WORD_PATTERN.test(text) && !/\d{4}|[@:]/.test(text))
       .filter((text) => namesInLine.length === 0 || scoreWords(text) > 0)
       .map((text) => ({ text, lineIndex }));
   });

@@ -1,5 +1,5 @@
 import { HAN, removeHanSpaces, splitWords } from './cardText';
-import { getSurnameFrequency, isCompoundSurnameAtStart } from './nameVocabulary';
+import { getSurname, getSurnameFrequency } from './nameVocabulary';
 import { containsRole, HAN_ROLE, HAN_TITLE_START, isDepartment } from './vocabulary';
 
 const HAN_RUN_PATTERN = new RegExp(`[${HAN}](?:[${HAN}\\s]*[${HAN}])?`, 'g');
@@ -12,7 +12,7 @@ function hasNameLength(text: string): boolean {
   if (text.length !== 4) return text.length === 2 || text.length === 3;
   // Four characters are a compound surname, or the surnames of both parents or spouses.
   const hasTwoSurnames = [text, text.slice(1)].every((part) => getSurnameFrequency(part) === 'common');
-  return isCompoundSurnameAtStart(text) || hasTwoSurnames;
+  return getSurname(text).length === 2 || hasTwoSurnames;
 }
 
 function findNameBeforeTitle(run: string): string | undefined {
@@ -20,6 +20,7 @@ function findNameBeforeTitle(run: string): string | undefined {
   const prefixes = [2, 3, 4]
     .map((length) => compactRun.slice(0, length))
     .filter((prefix) => hasNameLength(prefix) && !TITLE_START_PATTERN.test(prefix))
+    .filter((prefix) => !/[副总總]$/.test(prefix))
     .filter((prefix) => {
       const remainder = compactRun.slice(prefix.length);
       return containsRole(remainder) || isDepartment(remainder);

@@ -1,3 +1,5 @@
+import { createContact } from '../contacts/contact';
+import { tokenizeName } from '../names/tokenizeName';
 import { createAlternation, splitWords } from './cardText';
 
 /** The surnames of most Chinese speakers, in simplified and then traditional characters. */
@@ -13,12 +15,6 @@ const OTHER_SURNAMES =
   '裴皮平蒲朴戚齐祁强丘仇裘曲屈瞿全冉饶荣容阮芮桑沙商尚佘申盛师时舒司隋谈滕童佟涂屠卫闻邬巫伍席项' +
   '邢幸胥宣颜阎晏燕阳殷应尤俞虞郁喻岳云臧查翟展章甄祝卓宗祖左艾敖代官晋居柴奚辜' +
   '鮑畢單費關華紀鄺藍蘭勞樂連練婁魯駱麥閔繆聶寧區龐齊饒榮衛聞鄔項顏閻應';
-
-const COMPOUND_SURNAME_PATTERN = new RegExp(
-  `^${createAlternation(`
-    欧阳 歐陽 司马 司馬 上官 诸葛 諸葛 东方 東方 皇甫 尉迟 尉遲 公孙 公孫 慕容 长孙 宇文 司徒 夏侯 令狐
-    端木 南宫 轩辕 闻人 独孤 西门 申屠 钟离 澹台 呼延`)}`,
-);
 
 const COMMON_GIVEN_NAMES = new Set(
   splitWords(`
@@ -42,14 +38,17 @@ export const CREDENTIAL = createAlternation(`
   Ph\\.?\\s?D PHD M\\.?D MBA M\\.B\\.A CPA CFA CFP PMP Esq ESQ J\\.?D D\\.?D\\.?S DMD DVM RN P\\.?E
   AIA MSc BSc M\\.S M\\.A LLM LL\\.M MPH LCSW FRCS ACCA`);
 
-export function isCompoundSurnameAtStart(name: string): boolean {
-  return name.length > 2 && COMPOUND_SURNAME_PATTERN.test(name);
+/** Returns the first one or two characters of a Chinese name: 王 of 王涛, 欧阳 of 欧阳明. */
+export function getSurname(name: string): string {
+  const { tokens } = tokenizeName(createContact({ givenName: name }));
+  const isCompound = name.length > 2 && tokens[0]?.part === 'family' && tokens[1]?.part === 'family';
+  return name.slice(0, isCompound ? 2 : 1);
 }
 
 export function getSurnameFrequency(name: string): 'common' | 'rare' | 'unknown' {
-  const firstCharacter = name.charAt(0);
-  if (isCompoundSurnameAtStart(name) || COMMON_SURNAMES.includes(firstCharacter)) return 'common';
-  return OTHER_SURNAMES.includes(firstCharacter) ? 'rare' : 'unknown';
+  const surname = getSurname(name);
+  if (surname.length === 2 || COMMON_SURNAMES.includes(surname)) return 'common';
+  return OTHER_SURNAMES.includes(surname) ? 'rare' : 'unknown';
 }
 
 export function isCommonGivenName(word: string): boolean {

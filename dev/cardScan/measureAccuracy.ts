@@ -1,0 +1,109 @@
+/**
+ * Photographs the sample cards in Chromium, reads them with Tesseract and prints the accuracy of
+ * each field. `npm run bench:cards` measures the held-out cards. With `-- --tuning` it measures the
+ * tuning cards and prints each error with the recognized text.
+ */
+import { chromium } from '@playwright/test';
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import type { CardFields } from '../../src/services/cardScan/cardFields';
+import { extractCardFields } from '../../src/services/cardScan/extractCardFields';
+import type { TextLine } from '../../src/services/platform/textReader';
+import { TesseractTextReader } from '../standIns/TesseractTextReader';
+import { drawCardPhoto, getPrintedLines, PHOTO_HEIGHT, PHOTO_WIDTH } from './drawCardPhoto';
+import { HELD_OUT_CARDS } from './heldOutCards';
+import type { SampleCard } from './sampleCard';
+import { TESSERACT_ASSET_PATHS } from './tesseractAssets';
+import { TUNING_CARDS } from './tuningCards';
+
+const JPEG_QUALITY = 80;
+
+/** A field is correct when its whole value is: one wrong, missing or extra phone fails the card. */
+const FIELD_FORMATTERS: Record<string, (fields: CardFields) => string> = {
+  name: ({ name }) => name,
+  company: ({ company }) => company.normalize('NFKC').replace(/[\s.,]/g, ''),
+  phones: ({ phones }) => phones.map(({ number }) => number.replace(/\D/g, '')).sort().join(),
+  'phones with labels': ({ phones }) =>
+    phones.map(({ label, number }) => label + number.replace(/\D/g, '')).sort().join(),
+  emails: ({ emails }) => [...emails].sort().join(),
+};
+
+async function photographCards(cards: SampleCard[], outputDirectory: string): Promise<string[]> {
+  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const page = await browser.newPage({ viewport: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT } });
+  const photoPaths: string[] = [];
+  for (const [index, card] of cards.entries()) {
+    const photoPath = path.join(outputDirectory, `card${index}.jpg`);
+    await page.setContent(`<body style="margin:0;filter:blur(0.6px)">${drawCardPhoto(card, index)}`);
+    await page.screenshot({ path: photoPath, quality: JPEG_QUALITY });
+    photoPaths.push(photoPath);
+  }
+  await browser.close();
+  return photoPaths;
+}
+
+async function recognizeCards(cards: SampleCard[]): Promise<TextLine[][]> {
+  const workDirectory = mkdtempSync(path.join(tmpdir(), 'ninekey-cards-'));
+  // Tesseract expects all language files in one directory.
+  for (const [fileName, filePath] of TESSERACT_ASSET_PATHS) {
+    if (fileName.endsWith('.gz')) copyFileSync(filePath, path.join(workDirectory, fileName));
+  }
+  const textReader = new TesseractTextReader({ langPath: workDirectory });
+  try {
+    const linesByCard: TextLine[][] = [];
+    for (const photoPath of await photographCards(cards, workDirectory)) {
+      linesByCard.push(await textReader.readLines(photoPath));
+    }
+    return linesByCard;
+  } finally {
+    await textReader.terminate();
+    rmSync(workDirectory, { recursive: true });
+  }
+}
+
+function findWrongFields(card: SampleCard, lines: TextLine[]): string[] {
+  const actual = extractCardFields(lines);
+  return Object.entries(FIELD_FORMATTERS)
+    .filter(([, formatField]) => formatField(actual) !== formatField(card.expected))
+    .map(([fieldName]) => fieldName);
+}
+
+function measureAccuracy(cards: SampleCard[], linesByCard: TextLine[][]): Record<string, string> {
+  const wrongFields = cards.flatMap((card, index) => findWrongFields(card, linesByCard[index] ?? []));
+  const entries = Object.keys(FIELD_FORMATTERS).map((fieldName) => {
+    const correctCount = cards.length - wrongFields.filter((name) => name === fieldName).length;
+    const percentage = Math.round((100 * correctCount) / cards.length);
+    return [fieldName, `${correctCount}/${cards.length} (${percentage}%)`];
+  });
+  return Object.fromEntries(entries);
+}
+
+function printErrors(cards: SampleCard[], linesByCard: TextLine[][]): void {
+  cards.forEach((card, index) => {
+    const lines = linesByCard[index] ?? [];
+    const wrongFields = findWrongFields(card, lines);
+    if (wrongFields.length === 0) return;
+    console.log(`\nCard ${index} (${card.expected.name}) has wrong ${wrongFields.join(', ')}`);
+    console.log(JSON.stringify(extractCardFields(lines)));
+    for (const { text, height } of lines) console.log(`  ${Math.round(height)}\t${text}`);
+  });
+}
+
+async function runBenchmark(): Promise<void> {
+  const isTuning = process.argv.includes('--tuning');
+  const cards = isTuning ? TUNING_CARDS : HELD_OUT_CARDS;
+  const recognizedLines = await recognizeCards(cards);
+  const printedLines = cards.map(getPrintedLines);
+  if (isTuning) {
+    printErrors(cards, printedLines);
+    printErrors(cards, recognizedLines);
+  }
+  console.table({
+    'Tesseract and extraction': measureAccuracy(cards, recognizedLines),
+    'Extraction from the printed text': measureAccuracy(cards, printedLines),
+  });
+}
+
+void runBenchmark();

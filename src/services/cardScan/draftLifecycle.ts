@@ -1,0 +1,69 @@
+import type { Database } from '../database/database';
+import { deleteScanDraft, insertScanDraft, readScanDrafts, updateScanDraft } from '../database/scanDraftRepository';
+import type { ImageStore } from '../platform/images';
+import type { TextReader } from '../platform/textReader';
+import { areCardFieldsBlank, EMPTY_CARD_FIELDS, type CardFields } from './cardFields';
+import { extractCardFields } from './extractCardFields';
+import { isDraftOpen, type ScanDraft } from './scanDraft';
+
+export interface DraftDependencies {
+  database: Database;
+  imageStore: ImageStore;
+}
+
+type ReadDependencies = DraftDependencies & { textReader: TextReader };
+
+/** Stores the image at `temporaryUri` and adds a draft for it in the state `reading`. */
+export async function addDraft({ database, imageStore }: DraftDependencies, temporaryUri: string): Promise<void> {
+  const imageKey = await imageStore.saveImage(temporaryUri);
+  try {
+    insertScanDraft(database, imageKey);
+  } catch (error) {
+    await imageStore.deleteImage(imageKey);
+    throw error;
+  }
+}
+
+async function recognizeFields({ imageStore, textReader }: ReadDependencies, imageKey: string): Promise<CardFields> {
+  const imageUri = await imageStore.getImageUri(imageKey);
+  return extractCardFields(imageUri === null ? [] : await textReader.readLines(imageUri));
+}
+
+/** Leaves the draft `ready`, or `error` when its image is unreadable or yields no field. */
+export async function recognizeDraft(dependencies: ReadDependencies, draft: ScanDraft): Promise<void> {
+  const fields = await recognizeFields(dependencies, draft.imageKey).catch(() => EMPTY_CARD_FIELDS);
+  const state = areCardFieldsBlank(fields) ? 'error' : 'ready';
+  // The user may have discarded the draft meanwhile.
+  updateScanDraft(dependencies.database, draft.id, ['reading'], { state, fields });
+}
+
+export function requeueDraft(database: Database, draftId: number): void {
+  updateScanDraft(database, draftId, ['error'], { state: 'reading' });
+}
+
+/** Typing into an `error` draft makes it `ready`. */
+export function editDraft(database: Database, draftId: number, fields: CardFields): void {
+  const changes = areCardFieldsBlank(fields) ? { fields } : { fields, state: 'ready' as const };
+  updateScanDraft(database, draftId, ['ready', 'error'], changes);
+}
+
+export async function closeDraft(
+  { database, imageStore }: DraftDependencies,
+  draft: ScanDraft,
+  state: 'saved' | 'discarded',
+): Promise<void> {
+  updateScanDraft(database, draft.id, ['reading', 'ready', 'error'], { state });
+  // The draft is closed either way, and `purgeClosedDrafts` retries the deletion.
+  await imageStore.deleteImage(draft.imageKey).catch(() => undefined);
+}
+
+/** Deletes saved and discarded drafts. A row stays for as long as its image cannot be deleted. */
+export async function purgeClosedDrafts({ database, imageStore }: DraftDependencies): Promise<void> {
+  const closedDrafts = readScanDrafts(database).filter((draft) => !isDraftOpen(draft));
+  await Promise.allSettled(
+    closedDrafts.map(async (draft) => {
+      await imageStore.deleteImage(draft.imageKey);
+      deleteScanDraft(database, draft.id);
+    }),
+  );
+}
