@@ -24,7 +24,10 @@ const ROTATION_DEGREES = [0, 0.8, -0.6, 0.3, -1.2, 1.4, -0.2];
 /** The position of a block's first baseline, and the font size of its first line. */
 type BlockPosition = [x: number, y: number, fontSize: number];
 
-const BLOCK_POSITIONS: Record<CardLayoutName, Record<'brand' | 'person' | 'details', BlockPosition>> = {
+const BLOCK_POSITIONS: Record<
+  CardLayoutName,
+  Record<'brand' | 'person' | 'details', BlockPosition>
+> = {
   stacked: { brand: [90, 110, 46], person: [90, 300, 72], details: [90, 520, SMALL_FONT_SIZE] },
   centered: { brand: [630, 110, 48], person: [630, 310, 68], details: [630, 520, SMALL_FONT_SIZE] },
   columns: { brand: [70, 120, 46], person: [70, 360, 54], details: [580, 480, 28] },
@@ -38,7 +41,10 @@ function drawBlock(lines: string[], [x, y, fontSize]: BlockPosition, color: stri
   const textElements = lines.map((line, index) => {
     const [text, textBeside] = line.replace(/&/g, '&amp;').split('\t');
     const baseline = y + index * smallFontSize * LINE_SPACING + (isHeading && index > 0 ? 12 : 0);
-    const font = index === 0 && isHeading ? `font-size="${fontSize}" font-weight="700"` : `font-size="${smallFontSize}"`;
+    const font =
+      index === 0 && isHeading
+        ? `font-size="${fontSize}" font-weight="700"`
+        : `font-size="${smallFontSize}"`;
     const span = textBeside
       ? `<tspan dx="30" font-size="${SMALL_FONT_SIZE + 4}" font-weight="400">${textBeside}</tspan>`
       : '';

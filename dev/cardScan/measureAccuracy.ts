@@ -24,9 +24,16 @@ const JPEG_QUALITY = 80;
 const FIELD_FORMATTERS: Record<string, (fields: CardFields) => string> = {
   name: ({ name }) => name,
   company: ({ company }) => company.normalize('NFKC').replace(/[\s.,]/g, ''),
-  phones: ({ phones }) => phones.map(({ number }) => number.replace(/\D/g, '')).sort().join(),
+  phones: ({ phones }) =>
+    phones
+      .map(({ number }) => number.replace(/\D/g, ''))
+      .sort()
+      .join(),
   'phones with labels': ({ phones }) =>
-    phones.map(({ label, number }) => label + number.replace(/\D/g, '')).sort().join(),
+    phones
+      .map(({ label, number }) => label + number.replace(/\D/g, ''))
+      .sort()
+      .join(),
   emails: ({ emails }) => [...emails].sort().join(),
 };
 
@@ -36,7 +43,9 @@ async function photographCards(cards: SampleCard[], outputDirectory: string): Pr
   const photoPaths: string[] = [];
   for (const [index, card] of cards.entries()) {
     const photoPath = path.join(outputDirectory, `card${index}.jpg`);
-    await page.setContent(`<body style="margin:0;filter:blur(0.6px)">${drawCardPhoto(card, index)}`);
+    await page.setContent(
+      `<body style="margin:0;filter:blur(0.6px)">${drawCardPhoto(card, index)}`,
+    );
     await page.screenshot({ path: photoPath, quality: JPEG_QUALITY });
     photoPaths.push(photoPath);
   }
@@ -71,7 +80,9 @@ function findWrongFields(card: SampleCard, lines: TextLine[]): string[] {
 }
 
 function measureAccuracy(cards: SampleCard[], linesByCard: TextLine[][]): Record<string, string> {
-  const wrongFields = cards.flatMap((card, index) => findWrongFields(card, linesByCard[index] ?? []));
+  const wrongFields = cards.flatMap((card, index) =>
+    findWrongFields(card, linesByCard[index] ?? []),
+  );
   const entries = Object.keys(FIELD_FORMATTERS).map((fieldName) => {
     const correctCount = cards.length - wrongFields.filter((name) => name === fieldName).length;
     const percentage = Math.round((100 * correctCount) / cards.length);

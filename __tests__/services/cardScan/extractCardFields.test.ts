@@ -7,7 +7,9 @@ import { extractCardFields } from '../../../src/services/cardScan/extractCardFie
 /** A line is its text, or its text and height. The default height is that of small print. */
 function extractFrom(...lines) {
   return extractCardFields(
-    lines.map((line) => (Array.isArray(line) ? { text: line[0], height: line[1] } : { text: line, height: 20 })),
+    lines.map((line) =>
+      Array.isArray(line) ? { text: line[0], height: line[1] } : { text: line, height: 20 },
+    ),
   );
 }
 
@@ -46,7 +48,12 @@ describe('name', () => {
   });
 
   test('is not a larger brand that looks like a name', () => {
-    const fields = extractFrom(['Morgan Blake', 60], ['Ines Duarte', 30], 'Buyer', 'ines@morganblake.com');
+    const fields = extractFrom(
+      ['Morgan Blake', 60],
+      ['Ines Duarte', 30],
+      'Buyer',
+      'ines@morganblake.com',
+    );
 
     expect(fields).toMatchObject({ name: 'Ines Duarte', company: 'Morgan Blake' });
   });
@@ -70,8 +77,13 @@ describe('company', () => {
   test.each([
     ['spaces between characters', ['上 海 远 航 物 流 有 限 公 司'], '上海远航物流有限公司'],
     ['Latin letters inside', ['上海ABC贸易有限公司'], '上海ABC贸易有限公司'],
-    ['a translation beside it', ['蓝海电子有限公司 Lanhai Electronics Co., Ltd.'], '蓝海电子有限公司'],
+    [
+      'a translation beside it',
+      ['蓝海电子有限公司 Lanhai Electronics Co., Ltd.'],
+      '蓝海电子有限公司',
+    ],
     ['a translation above it', ['Lanhai Electronics Co., Ltd.', '蓝海电子'], '蓝海电子'],
+    ['brackets', ['华信软件（北京）有限公司'], '华信软件（北京）有限公司'],
     ['a department after it', ['华信软件有限公司 研发部'], '华信软件有限公司'],
     ['its legal form on the next line', ['深圳市蓝海电子', '有限公司'], '深圳市蓝海电子有限公司'],
     ['a slogan above it', ['诚信为本 客户至上', '恒达贸易'], '恒达贸易'],
@@ -99,6 +111,7 @@ describe('company', () => {
 describe('phones', () => {
   test.each([
     ['手机：１３８００００４３２１', ['mobile 13800004321']],
+    ['手 机 ： 1 3 8 0 0 0 0 4 3 2 1', ['mobile 13800004321']],
     ['电话：138 0000 4321', ['mobile 138 0000 4321']],
     ['传 真 : 021 - 5555 0101', ['faxWork 021-5555 0101']],
     ['電話：02-2755-1234 傳真：02-2755-1235', ['work 02-2755-1234', 'faxWork 02-2755-1235']],

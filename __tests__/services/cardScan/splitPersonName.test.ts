@@ -10,7 +10,10 @@ test.each([
   ['Zack Taylor', { givenName: 'Zack', middleName: '', familyName: 'Taylor' }],
   ['Robert J. Hale', { givenName: 'Robert', middleName: 'J.', familyName: 'Hale' }],
   ['Miguel de la Cruz', { givenName: 'Miguel', middleName: '', familyName: 'de la Cruz' }],
-  ['Dr. Ann Lee, Jr.', { namePrefix: 'Dr.', givenName: 'Ann', familyName: 'Lee', nameSuffix: 'Jr.' }],
+  [
+    'Dr. Ann Lee, Jr.',
+    { namePrefix: 'Dr.', givenName: 'Ann', familyName: 'Lee', nameSuffix: 'Jr.' },
+  ],
 ])('%s is split into its parts', (name, expectedParts) => {
   expect(splitPersonName(name)).toMatchObject(expectedParts);
 });

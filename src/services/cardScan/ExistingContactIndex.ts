@@ -8,7 +8,10 @@ import type { CardFields } from './cardFields';
 export class ExistingContactIndex {
   private readonly contactsByKey = new Map<string, ContactSummary>();
 
-  constructor(contacts: readonly ContactSummary[], private readonly defaultRegion: string) {
+  constructor(
+    contacts: readonly ContactSummary[],
+    private readonly defaultRegion: string,
+  ) {
     for (const contact of contacts) this.addContact(contact);
   }
 
@@ -21,7 +24,9 @@ export class ExistingContactIndex {
     // Colleagues share a switchboard and a fax, so those identify only a card without a name.
     const hasName = fields.name.trim() !== '';
     const phones = contact.phones.filter((phone) => !hasName || phone.label === 'mobile');
-    const matches = this.getIdentityKeys({ ...contact, phones }).map((key) => this.contactsByKey.get(key));
+    const matches = this.getIdentityKeys({ ...contact, phones }).map((key) =>
+      this.contactsByKey.get(key),
+    );
     return matches.find((match) => match !== undefined) ?? null;
   }
 

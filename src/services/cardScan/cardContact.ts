@@ -1,5 +1,10 @@
 import { createContact, type Contact } from '../contacts/contact';
-import { contactFormSchema, toContactFormValues, toEditedContact, type ContactFormValues } from '../contacts/contactForm';
+import {
+  contactFormSchema,
+  toContactFormValues,
+  toEditedContact,
+  type ContactFormValues,
+} from '../contacts/contactForm';
 import type { CardFields } from './cardFields';
 import { splitPersonName } from './splitPersonName';
 
@@ -10,7 +15,9 @@ export interface CardFieldErrors {
 
 function toFormValues({ name, phones, emails, company }: CardFields): ContactFormValues {
   const emailRows = emails.map((address) => ({ label: 'work', address }));
-  return toContactFormValues(createContact({ ...splitPersonName(name), company, phones, emails: emailRows }));
+  return toContactFormValues(
+    createContact({ ...splitPersonName(name), company, phones, emails: emailRows }),
+  );
 }
 
 export function createCardContact(fields: CardFields): Contact {
@@ -28,4 +35,3 @@ export function validateCardFields(fields: CardFields): CardFieldErrors | null {
       .map((issue) => Number(issue.path[1])),
   };
 }
-

@@ -6,7 +6,7 @@ export const LATIN = 'A-Za-zÀ-ÖØ-öø-ɏ\\u1e00-\\u1eff';
 const HAN_PATTERN = new RegExp(`[${HAN}]`);
 const HAN_SPACE_PATTERN = new RegExp(`([${HAN}()])\\s+(?=[${HAN}()])`, 'g');
 /** Three or more single capitals in a row, which is how wide letter spacing is recognized. */
-const SPACED_CAPITALS_PATTERN = /\b[A-Z](?: [A-Z]\b){2,}/g;
+const SPACED_CAPITALS_PATTERN = /\b[A-Z](?: [A-Z]\b){2,}(?: {2,}[A-Z](?: [A-Z]\b)+)*/g;
 
 /** Converts full-width forms, dashes and quotes to ASCII, and joins letter-spaced words. */
 export function normalizeCardText(text: string): string {
@@ -16,7 +16,9 @@ export function normalizeCardText(text: string): string {
     .replace(/[‘’`]/g, "'")
     .replace(/[【〔〈[]/g, '(')
     .replace(/[】〕〉\]]/g, ')')
-    .replace(SPACED_CAPITALS_PATTERN, (capitals) => capitals.replace(/ /g, ''))
+    .replace(SPACED_CAPITALS_PATTERN, (capitals) =>
+      capitals.replace(/ +/g, (gap) => (gap.length > 1 ? ' ' : '')),
+    )
     .trim();
 }
 

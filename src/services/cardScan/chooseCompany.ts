@@ -1,5 +1,12 @@
 import { matchesDomain, type CardLayout } from './cardLayout';
-import { containsHan, findHighestScored, HAN, LATIN, removeHanSpaces, splitWords } from './cardText';
+import {
+  containsHan,
+  findHighestScored,
+  HAN,
+  LATIN,
+  removeHanSpaces,
+  splitWords,
+} from './cardText';
 import type { NameCandidate } from './chooseNames';
 import {
   containsFieldLabel,
@@ -22,7 +29,7 @@ const WEIGHTS = {
   industry: 2,
   domainMatch: 3,
   /** A bilingual card gives both names; the Chinese one goes with a Chinese personal name. */
-  sameScriptAsName: 3.5,
+  sameScriptAsName: 4.5,
   firstLine: 0.5,
   slogan: -3,
 };
@@ -30,7 +37,9 @@ const MIN_COMPANY_SCORE = 1.2;
 
 const COLUMN_SEPARATOR_PATTERN = /[|•]|\s{3,}| \/ /;
 /** Splits between a Chinese name and its translation, but not inside 上海ABC贸易. */
-const TRANSLATION_PATTERN = new RegExp(`[${LATIN}][${LATIN}.,&'-]*(?: [${LATIN}.,&'()-]+)+|[${LATIN}]{5,}`);
+const TRANSLATION_PATTERN = new RegExp(
+  `[${LATIN}][${LATIN}.,&'-]*(?: [${LATIN}.,&'()-]+)+|[${LATIN}]{5,}`,
+);
 const HAN_COMPANY_PATTERN = new RegExp(`^.{2,}(?:${HAN_LEGAL_FORM}|${HAN_ORGANIZATION})`);
 const LEADING_TITLE_PATTERN = /^(.*?)(?:, | at | - | · )(.*)$/;
 const EDGE_NOISE_PATTERN = new RegExp(`^[^${HAN}${LATIN}\\d]+|[^${HAN}${LATIN}\\d.)]+$`, 'g');
@@ -58,7 +67,6 @@ function removeLeadingTitle(text: string): string {
   return containsRole(title) && !LEGAL_FORM_ONLY_PATTERN.test(remainder) ? remainder : text;
 }
 
-
 function findSegments({ lines }: CardLayout, names: NameCandidate[]): Segment[] {
   return lines.flatMap((line, lineIndex) => {
     const lineText = line.text.split(COLUMN_SEPARATOR_PATTERN).map(removeHanSpaces).join('|');
@@ -82,7 +90,9 @@ function joinContinuations(segments: Segment[]): Segment[] {
     if (next?.lineIndex !== segment.lineIndex + 1) return segment;
     if (containsHan(next.text) !== containsHan(segment.text)) return segment;
     const isGenericWord =
-      !containsHan(next.text) && splitWords(next.text).every(containsIndustry) && !containsLegalForm(segment.text);
+      !containsHan(next.text) &&
+      splitWords(next.text).every(containsIndustry) &&
+      !containsLegalForm(segment.text);
     if (!isGenericWord && !LEGAL_FORM_ONLY_PATTERN.test(next.text)) return segment;
     return { ...segment, text: removeHanSpaces(`${segment.text} ${next.text}`) };
   });
@@ -104,11 +114,16 @@ function scoreWords(text: string): number {
 function readsAsSlogan(text: string): boolean {
   if (containsLegalForm(text)) return false;
   const isSentence = /^[A-Z]\S* (?:\S+ )*[a-z]{4,}|[a-z]{4}\.$|[,·].*[,·]/.test(text);
-  const isPairOfMottoes = new RegExp(`^[${HAN}]{4}[,·]?[${HAN}]{4}$`).test(text) && scoreWords(text) === 0;
+  const isPairOfMottoes =
+    new RegExp(`^[${HAN}]{4}[,·]?[${HAN}]{4}$`).test(text) && scoreWords(text) === 0;
   return isSlogan(text) || isSentence || isPairOfMottoes;
 }
 
-function scoreSegment({ text, lineIndex }: Segment, layout: CardLayout, isNameHan: boolean): number {
+function scoreSegment(
+  { text, lineIndex }: Segment,
+  layout: CardLayout,
+  isNameHan: boolean,
+): number {
   const evidenceScore = scoreWords(text) + (matchesDomain(text, layout) ? WEIGHTS.domainMatch : 0);
   const isPreferredScript = isNameHan && containsHan(text) && evidenceScore > 0;
   return (
@@ -126,5 +141,7 @@ export function chooseCompany(layout: CardLayout, names: NameCandidate[]): strin
   const candidates = joinContinuations(segments)
     .map((segment) => ({ ...segment, score: scoreSegment(segment, layout, isNameHan) }))
     .filter((candidate) => candidate.score >= MIN_COMPANY_SCORE);
-  return splitWords(findHighestScored(candidates)?.text ?? '').join(' ');
+  const company = splitWords(findHighestScored(candidates)?.text ?? '').join(' ');
+  // Normalizing narrowed the brackets, which a Chinese name writes in full width.
+  return containsHan(company) ? company.replace(/\(/g, '（').replace(/\)/g, '）') : company;
 }

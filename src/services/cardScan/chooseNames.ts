@@ -58,7 +58,13 @@ function scoreTitlePosition(lineIndex: number, { lines }: CardLayout): number {
 }
 
 function scoreWords(name: string): number {
-  const nonNameTests = [containsRole, containsIndustry, containsOrganizationType, isDepartment, isSlogan];
+  const nonNameTests = [
+    containsRole,
+    containsIndustry,
+    containsOrganizationType,
+    isDepartment,
+    isSlogan,
+  ];
   const penalty = nonNameTests.some((test) => test(name)) ? WEIGHTS.nonNameWord : 0;
   if (containsHan(name)) {
     return penalty + WEIGHTS.surname[name.includes('·') ? 'rare' : getSurnameFrequency(name)];

@@ -1,5 +1,10 @@
 import type { Database } from '../database/database';
-import { deleteScanDraft, insertScanDraft, readScanDrafts, updateScanDraft } from '../database/scanDraftRepository';
+import {
+  deleteScanDraft,
+  insertScanDraft,
+  readScanDrafts,
+  updateScanDraft,
+} from '../database/scanDraftRepository';
 import type { ImageStore } from '../platform/images';
 import type { TextReader } from '../platform/textReader';
 import { areCardFieldsBlank, EMPTY_CARD_FIELDS, type CardFields } from './cardFields';
@@ -14,7 +19,10 @@ export interface DraftDependencies {
 type ReadDependencies = DraftDependencies & { textReader: TextReader };
 
 /** Stores the image at `temporaryUri` and adds a draft for it in the state `reading`. */
-export async function addDraft({ database, imageStore }: DraftDependencies, temporaryUri: string): Promise<void> {
+export async function addDraft(
+  { database, imageStore }: DraftDependencies,
+  temporaryUri: string,
+): Promise<void> {
   const imageKey = await imageStore.saveImage(temporaryUri);
   try {
     insertScanDraft(database, imageKey);
@@ -24,13 +32,19 @@ export async function addDraft({ database, imageStore }: DraftDependencies, temp
   }
 }
 
-async function recognizeFields({ imageStore, textReader }: ReadDependencies, imageKey: string): Promise<CardFields> {
+async function recognizeFields(
+  { imageStore, textReader }: ReadDependencies,
+  imageKey: string,
+): Promise<CardFields> {
   const imageUri = await imageStore.getImageUri(imageKey);
   return extractCardFields(imageUri === null ? [] : await textReader.readLines(imageUri));
 }
 
 /** Leaves the draft `ready`, or `error` when its image is unreadable or yields no field. */
-export async function recognizeDraft(dependencies: ReadDependencies, draft: ScanDraft): Promise<void> {
+export async function recognizeDraft(
+  dependencies: ReadDependencies,
+  draft: ScanDraft,
+): Promise<void> {
   const fields = await recognizeFields(dependencies, draft.imageKey).catch(() => EMPTY_CARD_FIELDS);
   const state = areCardFieldsBlank(fields) ? 'error' : 'ready';
   // The user may have discarded the draft meanwhile.
@@ -58,7 +72,10 @@ export async function closeDraft(
 }
 
 /** Deletes saved and discarded drafts. A row stays for as long as its image cannot be deleted. */
-export async function purgeClosedDrafts({ database, imageStore }: DraftDependencies): Promise<void> {
+export async function purgeClosedDrafts({
+  database,
+  imageStore,
+}: DraftDependencies): Promise<void> {
   const closedDrafts = readScanDrafts(database).filter((draft) => !isDraftOpen(draft));
   await Promise.allSettled(
     closedDrafts.map(async (draft) => {

@@ -9,7 +9,7 @@ const MAX_PHONE_DIGITS = 15;
 
 /** Digit groups with their punctuation, then an optional extension. */
 const NUMBER_RUN_PATTERN =
-  /(\(?\+? ?\(?\d(?:[\s().+-]*\d){6,})(?:[\s,(]*(?:extension|extn?|x|#|转|轉|分机|分機)[\s.:]*(\d{1,6})(?![\d-])\)?)?/gi;
+  /(\(?\+? ?\(?\d(?:[\s().-]*\d){6,})(?:[\s,(]*(?:extension|extn?|x|#|转|轉|分机|分機)[\s.:]*(\d{1,6})(?![\d-])\)?)?/gi;
 const DASHED_EXTENSION_PATTERN = /^(.*\d{4} ?\d{3,4})-(\d{1,4})$/;
 const MOBILE_DIGITS_PATTERN = /^(?:(?:0086|86)?1[3-9]\d{9}|(?:440?|0)7[1-9]\d{8}|(?:886|0)9\d{8})$/;
 const NOT_PHONE_PATTERNS = [
@@ -30,7 +30,9 @@ interface NumberRun {
 
 /** Recognition confuses O with 0, and l or I with 1. */
 function repairDigits(text: string): string {
-  return text.replace(/(\d[ -]?)[Oo](?=\d)/g, (_, digit: string) => `${digit}0`).replace(/(\d)[lI](?=\d)/g, (_, digit: string) => `${digit}1`);
+  return text
+    .replace(/(\d[ -]?)[Oo](?=\d)/g, (_, digit: string) => `${digit}0`)
+    .replace(/(\d)[lI](?=\d)/g, (_, digit: string) => `${digit}1`);
 }
 
 function findNumberRuns(line: string): NumberRun[] {
@@ -60,9 +62,12 @@ function findRunLabels(runs: NumberRun[], previousLine: string): (NumberLabel | 
   return runs.map((run) => {
     // In "Tel: A / B", B shares the label of A.
     const isContinuation = /^[\s/,;、|]*$/.test(run.textBefore);
-    if (!isContinuation) label = findLeadingLabel(run.textBefore.replace(/^\s*\([^)]*\)(?=.*\w)/, ''));
+    if (!isContinuation)
+      label = findLeadingLabel(run.textBefore.replace(/^\s*\([^)]*\)(?=.*\w)/, ''));
     const isBracketedAfter = /^\s*\([^)]*\)/.test(run.textAfter);
-    return label === 'phone' && isBracketedAfter ? (findTrailingLabel(run.textAfter) ?? label) : label;
+    return label === 'phone' && isBracketedAfter
+      ? (findTrailingLabel(run.textAfter) ?? label)
+      : label;
   });
 }
 
@@ -78,7 +83,7 @@ function isPlausibleWithoutLabel(number: string, run: NumberRun): boolean {
   if (isFullNumber(number)) {
     return hasSeparators || (!isInsideCode && /^[014]/.test(number)) || run.textBefore === '';
   }
-  return hasSeparators && !isInsideCode && !isAddress(run.textBefore + run.textAfter);
+  return hasSeparators && !isInsideCode && !isAddress(run.textBefore + run.text + run.textAfter);
 }
 
 function isPhone(number: string, label: NumberLabel | null, run: NumberRun): boolean {
@@ -97,7 +102,10 @@ function getPhoneLabel(number: string, label: NumberLabel | null): string {
 }
 
 function tidyNumber(number: string): string {
-  const tidyText = number.replace(/\s*([.-])\s*/g, '$1').replace(/([(+])\s+/g, '$1');
+  const tidyText = number
+    .replace(/^\d(?: \d)+$/, getDigits)
+    .replace(/\s*([.-])\s*/g, '$1')
+    .replace(/([(+])\s+/g, '$1');
   const isBalanced = tidyText.includes('(') === tidyText.includes(')');
   return (isBalanced ? tidyText : tidyText.replace(/[()]/g, ' ')).replace(/\s+/g, ' ').trim();
 }

@@ -11,7 +11,9 @@ const DOTTED_NAME_PATTERN = new RegExp(`^[${HAN}]{2,5}·[${HAN}]{2,5}$`);
 function hasNameLength(text: string): boolean {
   if (text.length !== 4) return text.length === 2 || text.length === 3;
   // Four characters are a compound surname, or the surnames of both parents or spouses.
-  const hasTwoSurnames = [text, text.slice(1)].every((part) => getSurnameFrequency(part) === 'common');
+  const hasTwoSurnames = [text, text.slice(1)].every(
+    (part) => getSurnameFrequency(part) === 'common',
+  );
   return getSurname(text).length === 2 || hasTwoSurnames;
 }
 
@@ -39,7 +41,8 @@ function findRunNames(run: string): string[] {
   if (hasNameLength(textAfterTitle) && !isDepartment(textAfterTitle)) return [textAfterTitle];
 
   const nameBeforeTitle = findNameBeforeTitle(run);
-  if (nameBeforeTitle) return getSurnameFrequency(nameBeforeTitle) === 'unknown' ? [] : [nameBeforeTitle];
+  if (nameBeforeTitle)
+    return getSurnameFrequency(nameBeforeTitle) === 'unknown' ? [] : [nameBeforeTitle];
 
   // A name can share its line with a company in another column.
   const columns = splitWords(run).length === 2 ? splitWords(run) : run.split(/\s{2,}/);

@@ -6,6 +6,7 @@ const MAX_NAME_WORDS = 5;
 
 const SEGMENT_SEPARATOR_PATTERN = new RegExp(`[|/·•:,${HAN}]+| - |\\s{3,}`);
 const BRACKETED_PATTERN = /\([^)]*\)|["“][^"”]*["”]/g;
+const PRONOUNS_PATTERN = /\(?\b(?:he|she|they) ?\/[\w/ ]+\)?/i;
 const PREFIX_PATTERN = new RegExp(`^(?:${NAME_PREFIX}\\.?\\s+)+`, 'i');
 const CREDENTIALS_PATTERN = new RegExp(`(?:\\s+${CREDENTIAL}\\.?)+$`);
 const GENERATION_COMMA_PATTERN = new RegExp(`,(?= ${GENERATION_SUFFIX}\\b)`);
@@ -42,6 +43,7 @@ function removeTitleAndCredentials(segment: string): string {
 /** Returns the parts of `line` that have the form of a personal name in Latin letters. */
 export function findLatinNames(line: string): string[] {
   const segments = line
+    .replace(PRONOUNS_PATTERN, '')
     .replace(GENERATION_COMMA_PATTERN, '')
     .replace(/, (?=\S+$)/, (comma) => (containsLegalForm(line) ? ' ' : comma))
     .split(SEGMENT_SEPARATOR_PATTERN);
@@ -57,8 +59,9 @@ export function capitalizeName(name: string): string {
   const capitalizedWords = splitWords(name.toLowerCase()).map((word, index, words) => {
     if (/^(?:ii|iii|iv)$/.test(word)) return word.toUpperCase();
     if (index > 0 && index < words.length - 1 && PARTICLE_PATTERN.test(word)) return word;
-    return word.replace(/(^mc|^|['.-])(.)/g, (_, boundary: string, letter: string) =>
-      (boundary === 'mc' ? 'Mc' : boundary) + letter.toUpperCase());
+    return word
+      .replace(/(?:^|['.-])./g, (start) => start.toUpperCase())
+      .replace(/\bMc(.)/g, (_, letter: string) => `Mc${letter.toUpperCase()}`);
   });
   return capitalizedWords.join(' ');
 }

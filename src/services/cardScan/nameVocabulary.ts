@@ -30,7 +30,9 @@ const COMMON_GIVEN_NAMES = new Set(
     sophie stephanie stephen steve steven susan thomas tim timothy tom tony victor victoria william`),
 );
 
-export const NAME_PARTICLE = createAlternation('van von de der den del della di da dos du la le bin al');
+export const NAME_PARTICLE = createAlternation(
+  'van von de der den del della di da dos du la le bin al',
+);
 export const NAME_PREFIX = createAlternation('Dr Mr Mrs Ms Miss Prof Sir Rev');
 export const GENERATION_SUFFIX = createAlternation('Jr Sr II III IV');
 /** Matched with its case, so that the surnames Ma and Do are not taken for degrees. */
@@ -41,7 +43,8 @@ export const CREDENTIAL = createAlternation(`
 /** Returns the first one or two characters of a Chinese name: 王 of 王涛, 欧阳 of 欧阳明. */
 export function getSurname(name: string): string {
   const { tokens } = tokenizeName(createContact({ givenName: name }));
-  const isCompound = name.length > 2 && tokens[0]?.part === 'family' && tokens[1]?.part === 'family';
+  const isCompound =
+    name.length > 2 && tokens[0]?.part === 'family' && tokens[1]?.part === 'family';
   return name.slice(0, isCompound ? 2 : 1);
 }
 

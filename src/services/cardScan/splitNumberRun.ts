@@ -38,12 +38,15 @@ function partitionGroups(groups: string[]): string[] | null {
  * in front of them. A run that has no such split is returned whole.
  */
 export function splitNumberRun(run: string): string[] {
-  const groups = run.split(/\s+/).filter((group) => /[\d+]/.test(group));
+  const groups = run.split(/\s+/).filter((group) => group !== '-');
   const isSplittable =
     getDigits(run).length > MAX_SINGLE_NUMBER_DIGITS && groups.length <= MAX_GROUP_COUNT;
   if (!isSplittable) return [run];
 
   const [firstGroup = '', ...laterGroups] = groups;
-  const startsWithPostalCode = /^\d{5,}$/.test(firstGroup) && firstGroup.length <= MAX_POSTAL_CODE_DIGITS;
-  return partitionGroups(groups) ?? (startsWithPostalCode ? partitionGroups(laterGroups) : null) ?? [run];
+  const startsWithPostalCode =
+    /^\d{5,}$/.test(firstGroup) && firstGroup.length <= MAX_POSTAL_CODE_DIGITS;
+  return (
+    partitionGroups(groups) ?? (startsWithPostalCode ? partitionGroups(laterGroups) : null) ?? [run]
+  );
 }

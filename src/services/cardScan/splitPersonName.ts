@@ -2,7 +2,9 @@ import type { Contact } from '../contacts/contact';
 import { containsHan, HAN, removeHanSpaces, splitWords } from './cardText';
 import { GENERATION_SUFFIX, getSurname, NAME_PARTICLE, NAME_PREFIX } from './nameVocabulary';
 
-type NameParts = Partial<Pick<Contact, 'namePrefix' | 'givenName' | 'middleName' | 'familyName' | 'nameSuffix'>>;
+type NameParts = Partial<
+  Pick<Contact, 'namePrefix' | 'givenName' | 'middleName' | 'familyName' | 'nameSuffix'>
+>;
 
 const HAN_NAME_PATTERN = new RegExp(`^[${HAN}]{2,4}$`);
 const PREFIX_PATTERN = new RegExp(`^${NAME_PREFIX}\\.?$`);

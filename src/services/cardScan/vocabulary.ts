@@ -3,7 +3,7 @@ import { createAlternation, createKeywordPattern, HAN } from './cardText';
 /** Chinese words are listed in both simplified and traditional characters where they differ. */
 const HAN_ROLES = `
   经理 經理 总监 總監 总裁 總裁 董事长 董事長 董事 主席 主任 主管 专员 專員 助理 顾问 顧問 代表 秘书
-  秘書 合伙人 合夥人 创始人 創始人 創辦人 负责人 負責人 主理人 经纪人 經紀人 制片人 工程师 工程師
+  秘書 合伙人 合夥人 创始人 創始人 創辦人 负责人 負責人 主理人 经纪人 經紀人 制片人 代理人 工程师 工程師
   设计师 設計師 律师 律師 医师 醫師 医生 醫生 会计师 會計師 建筑师 建築師 分析师 架构师 摄影师 攝影師
   咨询师 规划师 讲师 講師 老师 老師 教授 教练 研究员 研究員 业务员 博士 硕士 碩士 导师 院长 院長 校长
   校長 所长 厂长 廠長 店长 店長 部长 部長 处长 處長 科长 課長 局长 行长 会长 會長 社长 组长 执行官
@@ -75,7 +75,7 @@ const ADDRESS_PATTERN = createKeywordPattern(
 );
 const SLOGAN_PATTERN = createKeywordPattern(
   `的 让 讓 您 我们 我們 为本 為本 至上 第一$ 共赢 共贏 成就 引领 專注 专注 致力 追求 打造 值得 主营
-   经营 业务范围 扫码 扫一扫 关注 [!。、]`,
+   经营 业务范围 扫码 扫一扫 关注 高效 诚信 誠信 [!。、]`,
   `we you your our is are that it to with every since est better best made make makes making where
    through from scan follow`,
 );

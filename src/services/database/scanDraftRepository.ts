@@ -16,7 +16,10 @@ export function readScanDraft(database: Database, draftId: number): ScanDraft | 
 }
 
 export function insertScanDraft(database: Database, imageKey: string): void {
-  database.insert(scanDrafts).values({ imageKey, state: 'reading', fields: EMPTY_CARD_FIELDS }).run();
+  database
+    .insert(scanDrafts)
+    .values({ imageKey, state: 'reading', fields: EMPTY_CARD_FIELDS })
+    .run();
 }
 
 /** Does nothing unless the draft is in one of `expectedStates`. */
