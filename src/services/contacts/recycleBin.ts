@@ -4,7 +4,7 @@ import {
   insertDeletedContact,
   readDeletedContact,
   readDeletedContactPhoto,
-  readDeletedContactsInState,
+  readUnconfirmedEntries,
   removeDeletedContacts,
   updateDeletedContact,
   type DeletedContact,
@@ -37,8 +37,10 @@ export async function moveToRecycleBin(
 ): Promise<number> {
   const { database, addressBook } = dependencies;
   // An earlier attempt that was never confirmed would otherwise become a second entry.
-  for (const earlierEntry of readDeletedContactsInState(database, 'deleting')) {
-    if (earlierEntry.snapshot.id === contactId) await reconcileDelete(dependencies, earlierEntry);
+  for (const earlierEntry of readUnconfirmedEntries(database)) {
+    const isEarlierAttempt =
+      earlierEntry.state === 'deleting' && earlierEntry.snapshot.id === contactId;
+    if (isEarlierAttempt) await reconcileDelete(dependencies, earlierEntry);
   }
 
   const contact = await readExistingContact(addressBook, contactId);
@@ -94,24 +96,17 @@ export async function restoreDeletedContact(
 
 /**
  * Settles the deletes and restores that were interrupted. It must not run during another recycle
- * bin operation. An entry that cannot be settled is kept for the next call. Returns their count.
+ * bin operation. An entry that cannot be settled is kept for the next call.
  */
-export async function reconcileRecycleBin(dependencies: RecycleBinDependencies): Promise<number> {
-  const entries = [
-    ...readDeletedContactsInState(dependencies.database, 'deleting'),
-    ...readDeletedContactsInState(dependencies.database, 'restoring'),
-  ];
-  let unsettledCount = 0;
-  for (const entry of entries) {
+export async function reconcileRecycleBin(dependencies: RecycleBinDependencies): Promise<void> {
+  for (const entry of readUnconfirmedEntries(dependencies.database)) {
     const reconcileEntry = entry.state === 'deleting' ? reconcileDelete : reconcileRestore;
     try {
       await reconcileEntry(dependencies, entry);
     } catch (error) {
       if (!(error instanceof AddressBookError)) throw error;
-      unsettledCount += 1;
     }
   }
-  return unsettledCount;
 }
 
 /** Resolves to whether the contact was deleted. */

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../database/database';
 import {
   deleteRowsOfContacts,
-  readDeletedContacts,
+  readIdsDeletedUntil,
   removeDeletedContacts,
 } from '../database/recycleBinRepository';
 import { getPlaceholderContactId } from './deletedContactLinks';
@@ -26,8 +26,5 @@ export function deleteForever(database: Database, deletedContactIds: readonly nu
 }
 
 export function purgeExpiredContacts(database: Database, now: number): void {
-  const expiredIds = readDeletedContacts(database)
-    .filter((entry) => getDaysLeft(entry.deletedAt, now) === 0)
-    .map((entry) => entry.id);
-  deleteForever(database, expiredIds);
+  deleteForever(database, readIdsDeletedUntil(database, now - RETENTION_DAYS * millisecondsInDay));
 }

@@ -1,5 +1,5 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { desc, eq, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, lte, ne, sql } from 'drizzle-orm';
 
 import type { Fingerprint } from '../contacts/fingerprint';
 import type { Database } from './database';
@@ -11,6 +11,9 @@ import { deletedContactPhotos, deletedContacts } from './schema/recycleBin';
 import { taggingContactIdColumns } from './schema/tagging';
 
 export type DeletedContact = typeof deletedContacts.$inferSelect;
+
+/** An unconfirmed delete may have left the contact in the address book. */
+const IS_LISTED = ne(deletedContacts.state, 'deleting');
 
 export function insertDeletedContact(
   database: Database,
@@ -48,16 +51,27 @@ export function readDeletedContacts(database: Database): DeletedContact[] {
   return database
     .select()
     .from(deletedContacts)
-    .where(ne(deletedContacts.state, 'deleting'))
+    .where(IS_LISTED)
     .orderBy(desc(deletedContacts.deletedAt), desc(deletedContacts.id))
     .all();
 }
 
-export function readDeletedContactsInState(
-  database: Database,
-  state: DeletedContact['state'],
-): DeletedContact[] {
-  return database.select().from(deletedContacts).where(eq(deletedContacts.state, state)).all();
+export function countDeletedContacts(database: Database): number {
+  const [row] = database.select({ count: count() }).from(deletedContacts).where(IS_LISTED).all();
+  return row?.count ?? 0;
+}
+
+export function readIdsDeletedUntil(database: Database, timestamp: number): number[] {
+  const rows = database
+    .select({ id: deletedContacts.id })
+    .from(deletedContacts)
+    .where(and(IS_LISTED, lte(deletedContacts.deletedAt, timestamp)));
+  return rows.all().map((row) => row.id);
+}
+
+export function readUnconfirmedEntries(database: Database): DeletedContact[] {
+  const isUnconfirmed = isInList(deletedContacts.state, ['deleting', 'restoring']);
+  return database.select().from(deletedContacts).where(isUnconfirmed).all();
 }
 
 export function readDeletedContactPhoto(database: Database, id: number): Uint8Array | null {

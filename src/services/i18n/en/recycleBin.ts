@@ -1,1 +1,35 @@
-export const recycleBin = {};
+export const recycleBin = {
+  deleteNamedTitle: 'Delete %{name}?',
+  deleteTitle: { one: 'Delete 1 contact?', other: 'Delete %{count} contacts?' },
+  deleteMessage: {
+    one: 'You can restore this contact from the Recycle Bin for %{days} days.',
+    other: 'You can restore them from the Recycle Bin for %{days} days.',
+  },
+  notRestorable:
+    'The account, ringtone, contact poster and data from other apps can’t be restored.',
+  notesLost: 'This version of Ninekey can’t read notes, so any notes will be lost for good.',
+  deleting: 'Deleting contacts',
+  deleted: { one: '1 contact deleted', other: '%{count} contacts deleted' },
+  deletedWithFailures: '%{deletedCount} deleted. %{failedCount} could not be deleted.',
+  restoring: 'Restoring contacts',
+  restored: { one: '1 contact restored', other: '%{count} contacts restored' },
+  restoredWithFailures: '%{restoredCount} restored. %{failedCount} could not be restored.',
+  retention: 'Deleted contacts stay here for %{days} days, then they are removed for good.',
+  daysLeft: { one: '1 day left', other: '%{count} days left' },
+  restore: 'Restore',
+  restoreNamed: 'Restore %{name}',
+  restoreAll: 'Restore all',
+  restoreAllTitle: { one: 'Restore 1 contact?', other: 'Restore %{count} contacts?' },
+  restoreAllMessage: 'They return to your address book with their photos and groups.',
+  deleteForever: 'Delete forever',
+  deleteForeverTitle: {
+    one: 'Delete 1 contact forever?',
+    other: 'Delete %{count} contacts forever?',
+  },
+  deleteForeverMessage: 'This can’t be undone. Calls stay in Recents.',
+  deletedForever: { one: '1 contact deleted forever', other: '%{count} contacts deleted forever' },
+  emptyBin: 'Empty',
+  emptyTitle: 'The Recycle Bin is empty',
+  loading: 'Opening the Recycle Bin…',
+  loadFailedTitle: 'Can’t open the Recycle Bin',
+};
