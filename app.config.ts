@@ -33,6 +33,12 @@ const ALTERNATE_ICONS = ['Midnight', 'Paper', 'Sunrise'].map((name) => ({
   android: getAdaptiveIcon(name.toLowerCase()),
 }));
 
+/** Embedded as one family, so that a text style selects a face by `fontWeight`. */
+const INTER_FACES = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((face) => ({
+  path: `./node_modules/@expo-google-fonts/inter/${face}/Inter_${face}.ttf`,
+  weight: Number.parseInt(face, 10),
+}));
+
 const PLUGINS: ExpoConfig['plugins'] = [
   // Without scene support, an app built with the current iOS toolchain crashes at launch.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
@@ -53,6 +59,14 @@ const PLUGINS: ExpoConfig['plugins'] = [
       dark: { image: './assets/splash/dark.png', backgroundColor: '#0D0F14' },
     },
   ],
+  [
+    'expo-font',
+    {
+      ios: { fonts: INTER_FACES.map((face) => face.path) },
+      android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FACES }] },
+    },
+  ],
+  // Registers the icon font at launch, so that no icon waits for it to load.
   '@react-native-vector-icons/material-design-icons',
 ];
 

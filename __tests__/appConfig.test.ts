@@ -8,6 +8,7 @@ import englishLocale from '../assets/locales/en.json';
 import chineseLocale from '../assets/locales/zh-Hans.json';
 import easConfig from '../eas.json';
 import reactNativeConfig from '../react-native.config';
+import { FONT_FAMILY } from '../src/components/theme/metrics';
 import { appIcons } from '../src/services/device/appIcons';
 import { APP_ICON_NAMES } from '../src/services/platform/system';
 
@@ -58,8 +59,12 @@ describe('app configuration', () => {
     );
   });
 
+  it('embeds the font family that the theme uses', () => {
+    expect(getPluginOptions('expo-font').android.fonts[0].fontFamily).toBe(FONT_FAMILY);
+  });
+
   it('refers only to assets that exist', () => {
-    const assetPaths = JSON.stringify(createAppConfig()).match(/\.\/assets\/[^"]+/g);
+    const assetPaths = JSON.stringify(createAppConfig()).match(/\.\/(assets|node_modules)\/[^"]+/g);
     const isMissing = (assetPath) => !existsSync(path.join(__dirname, '..', assetPath));
     expect(assetPaths.filter(isMissing)).toEqual([]);
   });
