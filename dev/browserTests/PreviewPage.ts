@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 
 import type { Contact } from '../../src/services/contacts/contact';
 import type { Translate } from '../../src/services/i18n/translator';
@@ -13,6 +13,8 @@ export interface PreviewOptions {
 }
 
 type TabName = 'dialer' | 'recents' | 'contacts' | 'manage' | 'settings';
+
+type ChosenFiles = Parameters<FileChooser['setFiles']>[0];
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -58,6 +60,13 @@ export class PreviewPage {
   /** Presses the button with exactly this name; an open sheet's button takes precedence. */
   async pressButton(name: string): Promise<void> {
     await this.page.getByRole('button', { name, exact: true }).last().click();
+  }
+
+  /** Presses a button that opens the file chooser, and chooses `files`. */
+  async chooseFiles(buttonName: string, files: ChosenFiles): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await fileChooser).setFiles(files);
   }
 
   /** Locates a row by the start of its text. */

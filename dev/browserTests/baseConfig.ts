@@ -12,7 +12,7 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const OFFLINE_ARGUMENTS = ['--disable-background-networking', '--disable-component-update'];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   );

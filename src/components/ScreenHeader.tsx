@@ -30,17 +30,28 @@ export function TabHeader({ title, actions }: HeaderProps): ReactElement {
   );
 }
 
-export function StackHeader({ title, actions }: HeaderProps): ReactElement {
+export function StackHeader(props: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const backButton = (
+    <IconButton
+      icon="arrow-left"
+      label={t('common.back')}
+      color="text"
+      onPress={() => navigation.goBack()}
+    />
+  );
+  return <HeaderBar leading={backButton} {...props} />;
+}
+
+export function HeaderBar({
+  leading,
+  title,
+  actions,
+}: HeaderProps & { leading: ReactNode }): ReactElement {
   return (
     <View style={styles.header}>
-      <IconButton
-        icon="arrow-left"
-        label={t('common.back')}
-        color="text"
-        onPress={() => navigation.goBack()}
-      />
+      {leading}
       <View style={styles.title}>
         {title ? (
           <AppText role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>

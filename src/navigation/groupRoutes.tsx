@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen';
+import { GroupMembersScreen } from '../screens/groups/GroupMembersScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { Stack } from './Stack';
 
 export type GroupRoutes = {
@@ -9,5 +12,11 @@ export type GroupRoutes = {
 };
 
 export function renderGroupRoutes(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
+      <Stack.Screen name="AddGroupMembers" component={AddGroupMembersScreen} />
+    </Stack.Group>
+  );
 }

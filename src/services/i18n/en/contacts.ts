@@ -1,1 +1,15 @@
-export const contacts = {};
+export const contacts = {
+  searchPlaceholder: 'Name, number, initials or company',
+  newContact: 'New contact',
+  all: 'All %{count}',
+  sectionIndex: 'Jump to a letter',
+  resultCount: { one: '1 result', other: '%{count} results' },
+  noResultsMessage: 'Nobody matches “%{query}”. Try initials, pinyin or part of a number.',
+  emptyTitle: 'No contacts yet',
+  emptyMessage: 'Add someone, or bring contacts in from a vCard file.',
+  importFile: 'Import a file',
+  nobodyTitle: 'Nobody to choose',
+  nobodyMessage: 'There are no more contacts to choose from.',
+  groupsAction: 'Groups',
+  exportAction: 'Export',
+};

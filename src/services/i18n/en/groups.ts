@@ -1,1 +1,24 @@
-export const groups = {};
+export const groups = {
+  newGroup: 'New group',
+  editGroups: 'Edit groups',
+  renameGroup: 'Rename group',
+  deleteGroup: 'Delete group',
+  nameLabel: 'Group name',
+  nameRequired: 'Enter a name.',
+  nameTaken: 'You already have a group with this name.',
+  deleteTitle: 'Delete “%{name}”?',
+  deleteMessage: {
+    one: 'Its 1 contact stays in your address book.',
+    other: 'Its %{count} contacts stay in your address book.',
+  },
+  emptyTitle: 'No groups yet',
+  emptyMessage: 'Groups such as Family or Clients let you filter and export contacts.',
+  noMembersTitle: 'This group is empty',
+  noMembersMessage: 'Add contacts to see them here.',
+  addMembers: 'Add contacts',
+  addCount: { one: 'Add 1 contact', other: 'Add %{count} contacts' },
+  removeMember: 'Remove %{name} from the group',
+  removedMember: 'Removed %{name}',
+  membershipTitle: { one: 'Groups for 1 contact', other: 'Groups for %{count} contacts' },
+  partialMembership: '%{memberCount} of %{count} already in it',
+};

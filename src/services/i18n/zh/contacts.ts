@@ -1,1 +1,15 @@
-export const contacts = {};
+export const contacts = {
+  searchPlaceholder: '姓名、号码、拼音或公司',
+  newContact: '新建联系人',
+  all: '全部 %{count}',
+  sectionIndex: '跳到字母',
+  resultCount: { other: '%{count} 个结果' },
+  noResultsMessage: '没有与“%{query}”匹配的联系人。试试首字母、拼音或部分号码。',
+  emptyTitle: '还没有联系人',
+  emptyMessage: '新建一位联系人，或从 vCard 文件导入。',
+  importFile: '导入文件',
+  nobodyTitle: '没有可选的联系人',
+  nobodyMessage: '已经没有其他联系人可以选择了。',
+  groupsAction: '分组',
+  exportAction: '导出',
+};

@@ -1,1 +1,21 @@
-export const groups = {};
+export const groups = {
+  newGroup: '新建分组',
+  editGroups: '管理分组',
+  renameGroup: '重命名分组',
+  deleteGroup: '删除分组',
+  nameLabel: '分组名称',
+  nameRequired: '请输入名称。',
+  nameTaken: '已经有同名的分组了。',
+  deleteTitle: '删除“%{name}”？',
+  deleteMessage: { other: '其中的 %{count} 位联系人仍会留在通讯录中。' },
+  emptyTitle: '还没有分组',
+  emptyMessage: '建立“家人”“客户”等分组，方便筛选和导出联系人。',
+  noMembersTitle: '这个分组是空的',
+  noMembersMessage: '添加的联系人会显示在这里。',
+  addMembers: '添加联系人',
+  addCount: { other: '添加 %{count} 位联系人' },
+  removeMember: '将%{name}移出分组',
+  removedMember: '已移出%{name}',
+  membershipTitle: { other: '%{count} 位联系人的分组' },
+  partialMembership: '%{count} 位中已有 %{memberCount} 位',
+};

@@ -1,0 +1,133 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { EmptyState } from '../../../components/EmptyState';
+import { SCREEN_MARGIN } from '../../../components/theme/metrics';
+import { createStylesHook } from '../../../components/theme/ThemeContext';
+import { useTranslation } from '../../../components/TranslationContext';
+import type { TextMatch } from '../../../services/search/searchByText';
+import { ContactMatchRow, type ContactHandlers } from './ContactMatchRow';
+import { INDEX_BAR_WIDTH, SectionIndexBar } from './SectionIndexBar';
+
+const MIN_CONTACTS_FOR_INDEX_BAR = 20;
+
+/** A string is a section header. */
+type ListItem = TextMatch | string;
+
+interface ContactListProps extends ContactHandlers {
+  /** The query that produced `matches`. When it is blank, the list has alphabetical sections. */
+  query: string;
+  matches: readonly TextMatch[];
+  /** Makes the rows checkboxes. */
+  selectedIds?: ReadonlySet<string>;
+}
+
+export function ContactList({
+  query,
+  matches,
+  selectedIds,
+  ...handlers
+}: ContactListProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const isSearching = query.trim() !== '';
+  const items = useMemo(
+    () =>
+      isSearching
+        ? [t('contacts.resultCount', { count: matches.length }), ...matches]
+        : insertSectionHeaders(matches),
+    [isSearching, matches, t],
+  );
+  const headerIndexByLetter = useMemo(
+    () => indexHeaders(isSearching ? [] : items),
+    [isSearching, items],
+  );
+  const headerIndices = useMemo(() => [...headerIndexByLetter.values()], [headerIndexByLetter]);
+  const hasIndexBar = !isSearching && matches.length >= MIN_CONTACTS_FOR_INDEX_BAR;
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function scrollToLetter(letter: string): void {
+    const index = headerIndexByLetter.get(letter) ?? 0;
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  function renderItem({ item, target }: { item: ListItem; target: string }): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <View style={[styles.header, target === 'StickyHeader' && styles.stickyHeader]}>
+          <AppText role="heading" variant="label" color="secondaryText">
+            {item}
+          </AppText>
+        </View>
+      );
+    }
+    return (
+      <View style={hasIndexBar && styles.besideIndexBar}>
+        <ContactMatchRow match={item} isChecked={selectedIds?.has(item.contact.id)} {...handlers} />
+      </View>
+    );
+  }
+
+  if (isSearching && matches.length === 0) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('common.noResults')}
+        message={t('contacts.noResultsMessage', { query: query.trim() })}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (typeof item === 'string' ? `header:${item}` : item.contact.id)}
+        getItemType={(item) => typeof item}
+        stickyHeaderIndices={headerIndices}
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={!hasIndexBar}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {hasIndexBar && (
+        <SectionIndexBar
+          letters={[...headerIndexByLetter.keys()]}
+          onSelectLetter={scrollToLetter}
+        />
+      )}
+    </View>
+  );
+}
+
+function insertSectionHeaders(matches: readonly TextMatch[]): ListItem[] {
+  const items: ListItem[] = [];
+  let currentLetter = '';
+  for (const match of matches) {
+    if (match.entry.sectionLetter !== currentLetter) {
+      currentLetter = match.entry.sectionLetter;
+      items.push(currentLetter);
+    }
+    items.push(match);
+  }
+  return items;
+}
+
+function indexHeaders(items: readonly ListItem[]): Map<string, number> {
+  const indexByLetter = new Map<string, number>();
+  items.forEach((item, index) => typeof item === 'string' && indexByLetter.set(item, index));
+  return indexByLetter;
+}
+
+const useStyles = createStylesHook((palette) => ({
+  container: { flex: 1, overflow: 'hidden' },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
+  stickyHeader: { backgroundColor: palette.background },
+  besideIndexBar: { paddingRight: INDEX_BAR_WIDTH - 12 },
+}));
