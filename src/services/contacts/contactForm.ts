@@ -1,8 +1,10 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { z } from 'zod';
 
-import type { Contact } from './contact';
+import { createContact, type Contact } from './contact';
 import { areRowsEqual, isRowBlank, TEXT_FIELDS, type ContactRow } from './contactFields';
+import { PHONE_LABELS } from './labels';
+import { getPhoneKey } from './phoneNumber';
 
 /** The messages of the schemas' issues. The editor translates them. */
 export const CONTACT_FORM_ERRORS = [
@@ -89,6 +91,25 @@ export type ContactFormValues = z.infer<typeof contactFormSchema>;
 export function toContactFormValues(contact: Contact): ContactFormValues {
   const { id, imageUri, nickname, ...fields } = contact;
   return { ...fields, nickname: nickname ?? '' };
+}
+
+/**
+ * The values that the editor opens with. `phoneNumber` becomes a row unless `original` already has
+ * it. A new contact (`original` is null) always starts with one phone row.
+ */
+export function createInitialValues(
+  original: Contact | null,
+  phoneNumber: string | undefined,
+  defaultRegion: string,
+): ContactFormValues {
+  const values = toContactFormValues(original ?? createContact({}));
+  const number = phoneNumber ?? '';
+  const phoneKey = getPhoneKey(number, defaultRegion);
+  const hasNumber = values.phones.some(
+    (phone) => getPhoneKey(phone.number, defaultRegion) === phoneKey,
+  );
+  if (original && (number === '' || hasNumber)) return values;
+  return { ...values, phones: [...values.phones, { label: PHONE_LABELS[0], number }] };
 }
 
 /** Trims what was typed and drops blank rows. Untouched values stay exactly as in `original`. */

@@ -1,1 +1,27 @@
-export const details = {};
+export const details = {
+  loading: 'Opening contact…',
+  loadFailedTitle: 'Can’t open this contact',
+  partlyLoaded: 'The photo and birthday could not be read.',
+  missingTitle: 'This contact is gone',
+  missingMessage:
+    'It was deleted, merged with another contact, or is no longer shared with Ninekey.',
+  goBack: 'Go back',
+  call: 'Call',
+  text: 'Text',
+  email: 'Email',
+  tags: 'Tags',
+  callNumber: 'Call %{number}, %{description}',
+  textNumber: 'Text %{number}',
+  nicknameAndTags: 'Nickname and search tags',
+  noNickname: 'Add search tags',
+  fullName: 'Full name',
+  spelling: 'Name spelling',
+  groups: 'Groups',
+  noGroups: 'None',
+  quickDial: 'Add to quick dial',
+  chooseNumber: 'Which number?',
+  share: 'Share contact',
+  copyDetail: 'Copy a detail',
+  deleteContact: 'Delete contact',
+  websiteFailed: 'This website could not be opened.',
+};
