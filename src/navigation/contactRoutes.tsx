@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ContactEditorScreen } from '../screens/editor/ContactEditorScreen';
+import { RecycleBinScreen } from '../screens/recycleBin/RecycleBinScreen';
 import { Stack } from './Stack';
 
 export type ContactRoutes = {
@@ -9,5 +11,10 @@ export type ContactRoutes = {
 };
 
 export function renderContactRoutes(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+      <Stack.Screen name="RecycleBin" component={RecycleBinScreen} />
+    </Stack.Group>
+  );
 }
