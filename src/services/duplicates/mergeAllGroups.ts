@@ -3,9 +3,11 @@ import type { JobControl } from '../scheduling/jobControl';
 import { getContactIds, type DuplicateGroup } from './duplicateGroup';
 import { mergeContacts } from './mergeContacts';
 import type { MergeDependencies } from './mergeSource';
+import { undoMerge } from './undoMerge';
 
 export interface MergeAllSummary {
-  mergedGroupCount: number;
+  /** One for each merged group. */
+  operationIds: number[];
   /** The contacts of the merged groups that are now in the recycle bin. */
   removedContactCount: number;
   failedGroups: DuplicateGroup[];
@@ -28,7 +30,7 @@ export async function mergeAllGroups(
 ): Promise<MergeAllSummary> {
   const certainGroups = filterCertainGroups(groups);
   const summary: MergeAllSummary = {
-    mergedGroupCount: 0,
+    operationIds: [],
     removedContactCount: 0,
     failedGroups: [],
     remainingGroupCount: certainGroups.length,
@@ -38,15 +40,39 @@ export async function mergeAllGroups(
     if (control.isCancelled()) break;
     const [keptId = '', ...otherIds] = getContactIds(group);
     try {
-      await mergeContacts(dependencies, { keptId, otherIds });
-      summary.mergedGroupCount++;
+      summary.operationIds.push(await mergeContacts(dependencies, { keptId, otherIds }));
       summary.removedContactCount += otherIds.length;
     } catch (error) {
-      if (!(error instanceof AddressBookError) || error.code === 'permissionDenied') throw error;
+      if (!isContactError(error)) throw error;
       summary.failedGroups.push(group);
     }
     summary.remainingGroupCount--;
     await control.reportProgress(index + 1, certainGroups.length);
   }
   return summary;
+}
+
+/** Undoes the merges of one "Merge all", and resolves to how many were undone. */
+export async function undoMerges(
+  dependencies: MergeDependencies,
+  operationIds: readonly number[],
+  control: JobControl,
+): Promise<number> {
+  let undoneCount = 0;
+  for (const [index, operationId] of operationIds.entries()) {
+    if (control.isCancelled()) break;
+    try {
+      await undoMerge(dependencies, operationId);
+      undoneCount++;
+    } catch (error) {
+      if (!isContactError(error)) throw error;
+    }
+    await control.reportProgress(index + 1, operationIds.length);
+  }
+  return undoneCount;
+}
+
+/** Whether `error` is limited to one contact, so that the other groups can still succeed. */
+function isContactError(error: unknown): boolean {
+  return error instanceof AddressBookError && error.code !== 'permissionDenied';
 }

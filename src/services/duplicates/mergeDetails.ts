@@ -6,7 +6,7 @@ import {
   type MergeMember,
 } from '../database/mergeRepository';
 import { readOperation } from '../database/operationRepository';
-import { readDeletedContacts } from '../database/recycleBinRepository';
+import type { AddressBook } from '../platform/addressBook';
 import type { MergeDependencies } from './mergeSource';
 
 /** Where a merged contact is now. `missing` covers deleted forever, deleted elsewhere and hidden. */
@@ -29,22 +29,24 @@ export async function readMergeDetails(
 ): Promise<MergeDetails | null> {
   const merge = readMerge(database, operationId);
   if (!merge) return null;
-  const deletedIdsByPlaceholder = new Map(
-    readDeletedContacts(database).map(({ id }) => [getPlaceholderContactId(id), id]),
-  );
-
-  async function locateContact(contactId: string | null): Promise<MemberLocation> {
-    if (contactId === null) return { kind: 'missing' };
-    const deletedContactId = deletedIdsByPlaceholder.get(contactId);
-    if (deletedContactId !== undefined) return { kind: 'recycleBin', deletedContactId };
-    return { kind: (await addressBook.readContact(contactId)) ? 'addressBook' : 'missing' };
-  }
 
   const members: LocatedMember[] = [];
   for (const member of readMergeMembers(database, operationId)) {
-    members.push({ ...member, location: await locateContact(member.contactId) });
+    members.push({ ...member, location: await locateContact(addressBook, member.contactId) });
   }
   return { ...merge, startedAt: readOperation(database, operationId).startedAt, members };
+}
+
+async function locateContact(
+  addressBook: AddressBook,
+  contactId: string | null,
+): Promise<MemberLocation> {
+  if (contactId === null) return { kind: 'missing' };
+  const deletedContactId = Number(/\d+$/.exec(contactId)?.[0]);
+  if (contactId === getPlaceholderContactId(deletedContactId)) {
+    return { kind: 'recycleBin', deletedContactId };
+  }
+  return { kind: (await addressBook.readContact(contactId)) ? 'addressBook' : 'missing' };
 }
 
 /** Without every member, an undo would remove values that only the kept contact still has. */

@@ -1,7 +1,13 @@
 import type { StoreDependencies } from '../storeDependencies';
+import { createDuplicatesStore, type DuplicatesStore } from './duplicatesStore';
+import { createMergesStore, type MergesStore } from './mergesStore';
 
-export interface DuplicatesStores {}
+export interface DuplicatesStores {
+  duplicates: DuplicatesStore;
+  merges: MergesStore;
+}
 
 export function createDuplicatesStores(dependencies: StoreDependencies): DuplicatesStores {
-  return {};
+  const duplicates = createDuplicatesStore(dependencies);
+  return { duplicates, merges: createMergesStore(dependencies, duplicates) };
 }

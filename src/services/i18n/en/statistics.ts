@@ -1,1 +1,21 @@
-export const statistics = {};
+export const statistics = {
+  loading: 'Counting your contacts…',
+  failedTitle: 'The count didn’t finish',
+  emptyTitle: 'Nothing to count yet',
+  emptyMessage: 'Add contacts to see where they live and work.',
+  addContact: 'Add a contact',
+  total: 'Total contacts',
+  withPhone: 'With phone',
+  withEmail: 'With email',
+  withCompany: 'With company',
+  counterLabel: '%{label}: %{value}',
+  topLocations: 'Top locations',
+  locationsFootnote:
+    'By the city or region of an address. Without one, by where the number was issued (China and North America).',
+  noLocations: 'No contact has an address or a number with a known home region.',
+  topCompanies: 'Top companies',
+  noCompanies: 'No contact has a company yet.',
+  barLabel: { one: '%{label}, 1 contact', other: '%{label}, %{count} contacts' },
+  noContactsTitle: 'No contacts left',
+  noContactsMessage: 'These contacts are no longer in your address book.',
+};

@@ -1,1 +1,20 @@
-export const statistics = {};
+export const statistics = {
+  loading: '正在统计联系人…',
+  failedTitle: '统计没有完成',
+  emptyTitle: '还没有可统计的内容',
+  emptyMessage: '添加联系人后，这里会显示他们的地区和公司分布。',
+  addContact: '添加联系人',
+  total: '联系人总数',
+  withPhone: '有电话',
+  withEmail: '有邮箱',
+  withCompany: '有公司',
+  counterLabel: '%{label}：%{value}',
+  topLocations: '地区排行',
+  locationsFootnote: '按地址中的城市或省份统计；没有地址时按号码归属地（中国大陆和北美）统计。',
+  noLocations: '还没有联系人填写地址，也没有可识别归属地的号码。',
+  topCompanies: '公司排行',
+  noCompanies: '还没有联系人填写公司。',
+  barLabel: { other: '%{label}，%{count} 位联系人' },
+  noContactsTitle: '没有联系人了',
+  noContactsMessage: '这些联系人已不在通讯录中。',
+};
