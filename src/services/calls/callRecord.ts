@@ -12,5 +12,3 @@ export interface CallRecord {
 }
 
 export type NewCallRecord = Omit<CallRecord, 'id' | 'note'>;
-
-export const MAX_CALL_NOTE_LENGTH = 500;

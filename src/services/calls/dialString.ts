@@ -78,9 +78,3 @@ export function formatDialString(dialString: string, defaultRegion: string): str
   const isLossless = formattedNumber.replace(NON_DIAL_CHARACTERS, '') === networkNumber;
   return isLossless ? formattedNumber + dialString.slice(networkNumber.length) : dialString;
 }
-
-/** Returns the digits to search contacts by; '' for a service code, which names no contact. */
-export function getSearchDigits(dialString: string): string {
-  const networkNumber = getNetworkNumber(dialString);
-  return hasServiceCharacters(networkNumber) ? '' : networkNumber.replace(/\D/g, '');
-}
