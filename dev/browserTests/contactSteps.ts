@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { PreviewPage } from './PreviewPage';
 
-const PHOTO_PATH = path.resolve(__dirname, '../../assets/icon.png');
+const PHOTO_PATH = path.resolve(__dirname, '../../assets/icons/sunrise.png');
 
 export function getInput(app: PreviewPage, label: string): Locator {
   return app.page.getByRole('textbox', { name: label, exact: true });
@@ -25,7 +25,7 @@ export async function openEditor(app: PreviewPage, name: string): Promise<void> 
 
 export async function openNewContactEditor(app: PreviewPage): Promise<void> {
   await app.openTab('contacts');
-  await app.pressButton(app.t('contacts.add'));
+  await app.pressButton(app.t('contacts.newContact'));
 }
 
 /** Chooses a photo from the open photo sheet. */
