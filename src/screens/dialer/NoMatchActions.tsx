@@ -22,7 +22,12 @@ export function NoMatchActions(): ReactElement {
       <Section title={t('dialer.noMatch') + (region ? DETAIL_SEPARATOR + region : '')}>
         <RowCard>
           {[createContact, addToContact, sendText].map(({ icon, label, onPress }) => (
-            <ListRow key={icon} title={label} leading={<IconTile icon={icon} />} onPress={onPress} />
+            <ListRow
+              key={icon}
+              title={label}
+              leading={<IconTile icon={icon} />}
+              onPress={onPress}
+            />
           ))}
         </RowCard>
       </Section>

@@ -35,7 +35,11 @@ export function useOneHandedActions(): OneHandedActions {
           },
     switchSide:
       side === 'left'
-        ? { icon: 'chevron-right', label: t('dialer.keypad.moveRight'), onPress: selectSide('right') }
+        ? {
+            icon: 'chevron-right',
+            label: t('dialer.keypad.moveRight'),
+            onPress: selectSide('right'),
+          }
         : { icon: 'chevron-left', label: t('dialer.keypad.moveLeft'), onPress: selectSide('left') },
   };
 }
