@@ -13,6 +13,9 @@ import { NumberBar } from './NumberBar';
 import { useKeypadActions } from './useKeypadActions';
 import { useOneHandedActions } from './useOneHandedActions';
 
+/** Phone keypads read left to right in every language. */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 interface KeypadPanelProps {
   isHidden: boolean;
   onChangeHidden: (isHidden: boolean) => void;
@@ -37,7 +40,7 @@ export function KeypadPanel({ isHidden, onChangeHidden }: KeypadPanelProps): Rea
     );
   }
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, LEFT_TO_RIGHT]}>
       {isCompact && hasCandidates && <CandidateStrip />}
       <View style={[styles.body, side === 'left' && styles.mirrored]}>
         {side !== 'off' && (
@@ -57,8 +60,6 @@ export function KeypadPanel({ isHidden, onChangeHidden }: KeypadPanelProps): Rea
 
 const useStyles = createStylesHook((palette) => ({
   panel: {
-    // Phone keypads read left to right in every language.
-    direction: 'ltr',
     overflow: 'hidden',
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
