@@ -56,3 +56,24 @@ function removeTag(text: string, tag: string): string {
   if (prefix.endsWith(TAG_SEPARATOR)) return prefix.slice(0, -1) + suffix;
   return prefix + (suffix.startsWith(TAG_SEPARATOR) ? suffix.slice(1) : suffix);
 }
+
+export interface WordChanges {
+  keptWords: string[];
+  addedWords: string[];
+  removedWords: string[];
+}
+
+export function compareWords(before: string | null, after: string | null): WordChanges {
+  const previousWords = splitWords(before);
+  const nextWords = splitWords(after);
+  return {
+    keptWords: previousWords.filter((word) => nextWords.includes(word)),
+    addedWords: nextWords.filter((word) => !previousWords.includes(word)),
+    removedWords: previousWords.filter((word) => !nextWords.includes(word)),
+  };
+}
+
+/** Splits typed text into tags at whitespace and commas. */
+export function parseCustomTags(text: string): string[] {
+  return [...new Set(splitWords(text.replace(/[,，、]/g, ' ')))];
+}

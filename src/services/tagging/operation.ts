@@ -104,6 +104,12 @@ export function isResumable({ request, finishedAt, remainingCount }: Operation):
   return finishedAt === null && remainingCount > 0 && RESUMABLE_KINDS.includes(request.kind);
 }
 
+/** True for an interrupted operation with nothing to offer: it had one contact, or has none left. */
+export function needsSettling(operation: Operation): boolean {
+  const { finishedAt, request } = operation;
+  return finishedAt === null && request.kind !== 'merge' && !isResumable(operation);
+}
+
 export function getCompletedCount({ counts }: Operation): number {
   return counts.written + counts.unchanged + counts.skipped + counts.failed;
 }

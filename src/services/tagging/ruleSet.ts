@@ -43,3 +43,16 @@ export function getUsedComponents(userRuleSets: readonly UserRuleSet[]): RuleCom
   const ruleSets = [...Object.values(BUILT_IN_RULE_SETS), ...userRuleSets];
   return [...new Set(ruleSets.flatMap((ruleSet) => ruleSet.components))];
 }
+
+/**
+ * Resolves the `selectedRuleSetId` setting. Any id that is not built in means Custom mode, which
+ * falls back to the first of `userRuleSets`, and to null when there is none.
+ */
+export function findSelectedRuleSet(
+  selectedId: string | null,
+  userRuleSets: readonly UserRuleSet[],
+): RuleSet | null {
+  const mode = BUILT_IN_MODES.find((builtInMode) => builtInMode === (selectedId ?? 'letters'));
+  if (mode) return BUILT_IN_RULE_SETS[mode];
+  return userRuleSets.find(({ id }) => String(id) === selectedId) ?? userRuleSets[0] ?? null;
+}

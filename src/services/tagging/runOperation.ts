@@ -6,7 +6,7 @@ import {
 } from '../database/operationRepository';
 import type { JobControl } from '../scheduling/jobControl';
 import type { NamedContact } from './namedContact';
-import { isResumable, type Operation } from './operation';
+import { needsSettling, type Operation } from './operation';
 import { createRequestPlanner, NOT_FOUND_PLAN } from './requestPlanner';
 import {
   createNicknameWriter,
@@ -62,8 +62,8 @@ export async function discardOperation(
 }
 
 /**
- * Runs at launch. Finishes the interrupted operations that are not worth a question: those of one
- * contact, and those with no contact left. The others remain for the resume offer.
+ * Runs at launch. Finishes the interrupted operations that `needsSettling` selects. The others
+ * remain for the resume offer.
  */
 export async function settleInterruptedOperations(
   dependencies: TaggingDependencies,
@@ -71,7 +71,6 @@ export async function settleInterruptedOperations(
   const { database } = dependencies;
   await reconcileIntendedEntries(dependencies);
   for (const operation of readOperations(database)) {
-    const isInterrupted = operation.finishedAt === null && operation.request.kind !== 'merge';
-    if (isInterrupted && !isResumable(operation)) finishOperation(database, operation.id);
+    if (needsSettling(operation)) finishOperation(database, operation.id);
   }
 }

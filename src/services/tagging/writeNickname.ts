@@ -3,7 +3,7 @@ import { createNicknameJournal, type NicknameJournal } from '../database/nicknam
 import { readIntendedEntries } from '../database/operationRepository';
 import { AddressBookError, type AddressBook } from '../platform/addressBook';
 import type { NicknamePlanner } from './nicknamePlan';
-import { splitWords } from './nicknameText';
+import { compareWords, splitWords } from './nicknameText';
 import type { FailureReason, OperationEntry } from './operation';
 
 export interface TaggingDependencies {
@@ -107,9 +107,8 @@ export async function reconcileIntendedEntries(dependencies: TaggingDependencies
 /** The nickname can have been edited since the interruption, so the added words are evidence too. */
 function wasWriteApplied({ before, after }: OperationEntry, nickname: string | null): boolean {
   if (nickname === after) return true;
-  const previousWords = splitWords(before);
+  const { addedWords } = compareWords(before, after);
   const currentWords = splitWords(nickname);
-  const addedWords = splitWords(after).filter((word) => !previousWords.includes(word));
   return addedWords.length > 0 && addedWords.every((word) => currentWords.includes(word));
 }
 
