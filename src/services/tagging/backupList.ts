@@ -1,11 +1,9 @@
 import type { NamedContact } from './namedContact';
-import { hasRestoreConflict, planRestore } from './planRestore';
+import { hasRestoreConflict } from './planRestore';
 import type { NicknameBackup, TagState } from './tagState';
 
 export interface BackupListItem extends NamedContact {
   originalNickname: string | null;
-  /** What a restore that keeps edits would write. */
-  restoredNickname: string | null;
   hasConflict: boolean;
 }
 
@@ -24,7 +22,6 @@ export function listBackups(
       contact,
       name,
       originalNickname,
-      restoredNickname: planRestore(current, originalNickname, 'keepEdit').nickname,
       hasConflict: hasRestoreConflict(current, originalNickname),
     };
   });

@@ -32,12 +32,11 @@ export interface MergeRequest {
 
 export type OperationRequest = NicknameRequest | MergeRequest;
 
-export interface OperationCounts {
-  written: number;
-  unchanged: number;
-  skipped: number;
-  failed: number;
-}
+export const ENTRY_RESULTS = ['written', 'unchanged', 'skipped', 'failed'] as const;
+
+export type EntryResult = (typeof ENTRY_RESULTS)[number];
+
+export type OperationCounts = Record<EntryResult, number>;
 
 export interface Operation {
   id: number;
@@ -53,8 +52,6 @@ export interface Operation {
 export type SkipReason = 'customTags' | 'nothingToTag' | 'notFound' | 'editedLater';
 
 export type FailureReason = 'writeRefused' | 'notSaved' | 'readFailed' | 'tooLong';
-
-export type EntryResult = keyof OperationCounts;
 
 /** `intended` means that the address book write may or may not have happened. */
 export type EntryStatus = 'queued' | 'intended' | EntryResult;
@@ -78,6 +75,14 @@ export type OperationTarget = Pick<OperationEntry, 'contactId' | 'contactName'>;
 
 export function isNicknameChanged(entry: OperationEntry): boolean {
   return entry.before !== entry.after;
+}
+
+/** The entries that have one of `statuses`, grouped in that order. */
+export function listEntries(
+  entries: readonly OperationEntry[],
+  statuses: readonly EntryStatus[],
+): OperationEntry[] {
+  return statuses.flatMap((status) => entries.filter((entry) => entry.status === status));
 }
 
 /** The ids of the operations that a complete undo reverted, unless that undo was itself undone. */

@@ -1,11 +1,9 @@
 export const nicknameBackups = {
   backups: {
     searchPlaceholder: 'Search backups',
-    count: { one: '1 contact backed up', other: '%{count} contacts backed up' },
     original: 'Original',
     current: 'Now',
-    edited: 'Edited',
-    restored: 'Restored',
+    edited: 'Edited since backup',
     conflicts: {
       one: '1 nickname was edited after its backup.',
       other: '%{count} nicknames were edited after their backup.',
@@ -18,13 +16,8 @@ export const nicknameBackups = {
     restoreSelected: 'Restore %{total} selected',
     restore: 'Restore',
     restoreTitle: { one: 'Restore 1 nickname?', other: 'Restore %{count} nicknames?' },
-    restoreMessage: 'Tags are removed and the originals return. You can undo this.',
-    keepEdits: 'Remove tags, keep edits',
-    useOriginals: 'Restore exact originals',
-    keepEdit: 'Remove tags, keep the edit',
-    useOriginal: 'Restore exact original',
-    alreadyOriginal: 'This nickname is the same as its backup.',
-    restoredOne: 'Nickname restored',
+    keepEdits: { one: 'Restore, but keep the edit', other: 'Restore, but keep the edits' },
+    useOriginals: { one: 'Restore the exact original', other: 'Restore the exact originals' },
   },
   backupFile: {
     title: 'Backup file',

@@ -9,7 +9,6 @@ export const tagging = {
   noNickname: 'No nickname',
   backedUpFirst: 'Original nicknames are backed up first',
   previewTitle: { one: 'Preview · 1 contact', other: 'Preview · %{count} contacts' },
-  previewFailed: 'The preview could not be prepared.',
   notice: {
     title: 'Before you write tags',
     nicknameTitle: 'Tags go in the nickname',
@@ -24,8 +23,6 @@ export const tagging = {
     mode: 'Mode',
     pendingCount: { one: '1 pending', other: '%{count} pending' },
     ruleSet: 'Rule set',
-    noRuleSets: 'You have no rule sets yet.',
-    createRuleSet: 'Create one',
     upToDateTitle: 'Nothing to add',
     upToDateMessage: 'This mode would not change any nickname.',
     emptyTitle: 'No contacts to tag',
@@ -37,7 +34,7 @@ export const tagging = {
     title: 'Try one contact first',
     intro:
       'Not every dialer searches nicknames. Tag one contact and test it before you tag everyone.',
-    contact: 'Contact',
+    previewTitle: 'Preview · %{mode}',
     chooseContact: 'Choose another contact',
     baselineHint:
       'For a fair test, pick someone your phone’s dialer does not already find with %{digits}.',
@@ -62,6 +59,8 @@ export const tagging = {
   single: {
     title: 'Tag settings',
     preview: 'Nickname after saving',
+    digits: 'On the keypad',
+    noDigits: 'Choose or type a tag to see its keypad digits.',
     suggestions: 'Suggestions',
     suggestionDetail: '%{component} · type %{digits}',
     alreadyPresent: 'Already in the nickname',
@@ -76,26 +75,27 @@ export const tagging = {
   },
   clear: {
     scope: 'What to clear',
-    matched: 'Matched tags',
-    all: 'All nicknames',
-    matchedDescription: 'Removes the tags that Ninekey wrote. Your own words stay.',
-    allDescription: 'Empties every nickname, including what you wrote yourself.',
+    matched: {
+      label: 'Matched tags',
+      description: 'Removes the tags that Ninekey wrote. Your own words stay.',
+      emptyMessage: 'No nickname holds a tag.',
+      confirmTitle: {
+        one: 'Clear tags from 1 contact?',
+        other: 'Clear tags from %{count} contacts?',
+      },
+    },
+    all: {
+      label: 'All nicknames',
+      description: 'Empties every nickname, including what you wrote yourself.',
+      emptyMessage: 'No contact has a nickname.',
+      confirmTitle: { one: 'Clear 1 nickname?', other: 'Clear all %{count} nicknames?' },
+    },
     guessed: {
       one: 'Ninekey has no record of tagging 1 of these contacts, so it goes by exact matches with your rules. Check the list.',
       other:
         'Ninekey has no record of tagging %{count} of these contacts, so it goes by exact matches with your rules. Check the list.',
     },
-    nothingTitle: 'Nothing to clear',
-    noTags: 'No nickname holds a tag.',
-    noNicknames: 'No contact has a nickname.',
-    clearMatched: 'Clear matched tags',
-    clearAll: 'Clear all nicknames',
-    confirmMatched: {
-      one: 'Clear tags from 1 contact?',
-      other: 'Clear tags from %{count} contacts?',
-    },
-    confirmAll: { one: 'Clear 1 nickname?', other: 'Clear all %{count} nicknames?' },
-    confirmMessage: 'You can undo this in Operation History.',
+    emptyTitle: 'Nothing to clear',
     confirm: 'Clear',
   },
 };

@@ -1,11 +1,9 @@
 export const nicknameBackups = {
   backups: {
     searchPlaceholder: '搜索备份',
-    count: { other: '已备份 %{count} 位联系人' },
     original: '原来',
     current: '现在',
-    edited: '改过',
-    restored: '已恢复',
+    edited: '备份后改过',
     conflicts: { other: '有 %{count} 个昵称在备份后改过。' },
     emptyTitle: '还没有备份',
     emptyMessage: '每个昵称在第一次改动前都会自动备份。如果重装过九键拨号，可以导入备份文件。',
@@ -14,13 +12,8 @@ export const nicknameBackups = {
     restoreSelected: '恢复所选的 %{total} 位',
     restore: '恢复',
     restoreTitle: { other: '恢复 %{count} 个昵称？' },
-    restoreMessage: '将移除标签并换回原昵称，之后可以撤销。',
-    keepEdits: '移除标签，保留修改',
-    useOriginals: '全部换回原昵称',
-    keepEdit: '移除标签，保留修改',
-    useOriginal: '换回原昵称',
-    alreadyOriginal: '这个昵称和备份一致。',
-    restoredOne: '昵称已恢复',
+    keepEdits: { other: '恢复，但保留后来的修改' },
+    useOriginals: { other: '完全换回原昵称' },
   },
   backupFile: {
     title: '备份文件',

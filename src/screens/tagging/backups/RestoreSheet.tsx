@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { useTranslation } from '../../../components/TranslationContext';
+import type { BackupListItem } from '../../../services/tagging/backupList';
+import type { ConflictResolution } from '../../../services/tagging/operation';
+import { BackupRow } from './BackupRow';
+
+interface RestoreSheetProps {
+  items: readonly BackupListItem[];
+  onRestore: (conflictResolution: ConflictResolution) => void;
+  onClose: () => void;
+}
+
+/** Confirms a restore, and asks what to do with the nicknames that were edited after the backup. */
+export function RestoreSheet({ items, onRestore, onClose }: RestoreSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const count = items.length;
+  const conflictCount = items.filter((item) => item.hasConflict).length;
+
+  const restoreButtons =
+    conflictCount > 0 ? (
+      <>
+        <Banner
+          tone="warning"
+          icon="pencil-outline"
+          message={t('tagging.backups.conflicts', { count: conflictCount })}
+        />
+        <Button
+          label={t('tagging.backups.keepEdits', { count: conflictCount })}
+          style={{ marginTop: 8 }}
+          onPress={() => onRestore('keepEdit')}
+        />
+        <Button
+          variant="tonal"
+          label={t('tagging.backups.useOriginals', { count })}
+          onPress={() => onRestore('useOriginal')}
+        />
+      </>
+    ) : (
+      <Button label={t('tagging.backups.restore')} onPress={() => onRestore('keepEdit')} />
+    );
+
+  return (
+    <Sheet
+      title={t('tagging.backups.restoreTitle', { count })}
+      message={t('tagging.summary.undoHint')}
+      onClose={onClose}
+      footer={
+        <>
+          {restoreButtons}
+          <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      {count === 1 && items.map((item) => <BackupRow key={item.contact.id} item={item} />)}
+    </Sheet>
+  );
+}

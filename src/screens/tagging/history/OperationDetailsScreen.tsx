@@ -1,0 +1,109 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../components/ConfirmProvider';
+import { LoadingState } from '../../../components/LoadingState';
+import { Screen } from '../../../components/Screen';
+import { StackHeader } from '../../../components/ScreenHeader';
+import { Section } from '../../../components/Section';
+import { useTranslation } from '../../../components/TranslationContext';
+import type { StackScreenProps } from '../../../navigation/routes';
+import {
+  findUndoneOperationIds,
+  isNicknameChanged,
+  isResumable,
+  listEntries,
+} from '../../../services/tagging/operation';
+import { useAppStore } from '../../../stores/StoresContext';
+import { CardList } from '../shared/CardList';
+import { MessageCard } from '../shared/MessageCard';
+import { getRequestTitle } from '../shared/tagLabels';
+import { TagLine } from '../shared/TagLine';
+import { useRunOperation } from '../shared/useRunOperation';
+import { EntryRow } from './EntryRow';
+import { OperationBadge } from './OperationBadge';
+import { ResultCounts } from './ResultCounts';
+import { useOperation } from './useOperation';
+
+export function OperationDetailsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'OperationDetails'>): ReactElement {
+  const { operationId } = route.params;
+  const { t, formatDayAndTime } = useTranslation();
+  const confirm = useConfirm();
+  const runOperation = useRunOperation((id) =>
+    navigation.replace('OperationSummary', { operationId: id }),
+  );
+  const operations = useAppStore('operations', (state) => state.operations);
+  const undoneIds = useMemo(() => findUndoneOperationIds(operations), [operations]);
+  const result = useOperation(operationId);
+  if (!result) {
+    return (
+      <Screen header={<StackHeader />}>
+        <LoadingState message={t('common.preparing')} />
+      </Screen>
+    );
+  }
+
+  const { operation, entries } = result;
+  const changedCount = entries.filter(isNicknameChanged).length;
+  const isUndone = undoneIds.has(operationId);
+
+  function confirmAndUndo(): void {
+    runOperation(async ({ undoOperation }) => {
+      const isConfirmed = await confirm({
+        title: t('tagging.history.undoTitle', { count: changedCount }),
+        message: t('tagging.history.undoMessage'),
+        confirmLabel: t('common.undo'),
+      });
+      return isConfirmed ? undoOperation(operationId) : null;
+    });
+  }
+
+  const footer = (
+    <>
+      {isResumable(operation) && (
+        <Button
+          label={t('tagging.resume.resume')}
+          onPress={() => runOperation(({ resumeOperation }) => resumeOperation(operationId))}
+        />
+      )}
+      {changedCount > 0 && !isUndone && (
+        <Button variant="tonal" icon="undo" label={t('common.undo')} onPress={confirmAndUndo} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={getRequestTitle(t, operation.request)} />} footer={footer}>
+      <CardList
+        items={listEntries(entries, ['failed', 'written', 'skipped'])}
+        getKey={(entry) => String(entry.id)}
+        renderRow={(entry) => <EntryRow entry={entry} />}
+        header={
+          <>
+            <TagLine>
+              <AppText color="secondaryText" style={{ marginRight: 4 }}>
+                {formatDayAndTime(operation.startedAt)}
+              </AppText>
+              <OperationBadge operation={operation} isUndone={isUndone} />
+            </TagLine>
+            <ResultCounts counts={operation.counts} />
+            {changedCount > 0 && (
+              <Section title={t('tagging.history.changedCount', { count: changedCount })} />
+            )}
+          </>
+        }
+        emptyContent={
+          <MessageCard
+            icon="check"
+            title={t('tagging.summary.unchanged')}
+            message={t('tagging.history.nothingToUndo')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
