@@ -1,8 +1,9 @@
 import type { TextLine } from '../../src/services/platform/textReader';
-import type { CardLayoutName, SampleCard } from './sampleCard';
+import type { CardContent, CardLayoutName } from './sampleCard';
 
 export const PHOTO_WIDTH = 1400;
 export const PHOTO_HEIGHT = 880;
+export const DESK_COLOR = '#8A8178';
 const CARD_WIDTH = 1260;
 const CARD_HEIGHT = 740;
 const SMALL_FONT_SIZE = 32;
@@ -54,14 +55,14 @@ function drawBlock(lines: string[], [x, y, fontSize]: BlockPosition, color: stri
 }
 
 /** Draws `card` on a desk, as SVG. `variant` selects the colours, the typeface and the tilt. */
-export function drawCardPhoto(card: SampleCard, variant: number): string {
+export function drawCardPhoto(card: CardContent, variant: number): string {
   const { paper, ink, accent } = PALETTES[variant % PALETTES.length] ?? PALETTES[0];
   const fontFamily = FONT_FAMILIES[variant % FONT_FAMILIES.length];
   const rotation = ROTATION_DEGREES[variant % ROTATION_DEGREES.length];
   const positions = BLOCK_POSITIONS[card.layout];
   const margin = (PHOTO_WIDTH - CARD_WIDTH) / 2;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${PHOTO_WIDTH}" height="${PHOTO_HEIGHT}" viewBox="0 0 ${PHOTO_WIDTH} ${PHOTO_HEIGHT}" xml:space="preserve">
-    <rect width="100%" height="100%" fill="#8A8178"/>
+    <rect width="100%" height="100%" fill="${DESK_COLOR}"/>
     <g transform="rotate(${rotation} ${PHOTO_WIDTH / 2} ${PHOTO_HEIGHT / 2}) translate(${margin} ${margin})"
       font-family="${fontFamily}" text-anchor="${card.layout === 'centered' ? 'middle' : 'start'}">
       <rect width="${CARD_WIDTH}" height="${CARD_HEIGHT}" rx="16" fill="${paper}"/>
@@ -74,7 +75,7 @@ export function drawCardPhoto(card: SampleCard, variant: number): string {
 }
 
 /** Returns what a recognizer that makes no errors would read from the photo of `card`. */
-export function getPrintedLines(card: SampleCard): TextLine[] {
+export function getPrintedLines(card: CardContent): TextLine[] {
   const positions = BLOCK_POSITIONS[card.layout];
   const blockNames = (['brand', 'person', 'details'] as const).toSorted(
     (upper, lower) => positions[upper][1] - positions[lower][1],

@@ -6,11 +6,14 @@ export type CardLayoutName = 'stacked' | 'centered' | 'columns' | 'largeBrand' |
  * An invented business card. The first line of `brand` and of `person` is set large, and text after
  * a tab is set small beside it.
  */
-export interface SampleCard {
+export interface CardContent {
   layout: CardLayoutName;
   brand: string[];
   person: string[];
   details: string[];
+}
+
+export interface SampleCard extends CardContent {
   expected: CardFields;
 }
 

@@ -1,8 +1,7 @@
 import type { ContactSummary } from '../contacts/contact';
 import { getPhoneKey } from '../contacts/phoneNumber';
 import { getDisplayName } from '../names/displayName';
-import { createCardContact } from './cardContact';
-import type { CardFields } from './cardFields';
+import { createDraftContact, type DraftFields } from './draftFields';
 
 /** Finds the contact that a card probably describes, by phone, email or name. */
 export class ExistingContactIndex {
@@ -19,8 +18,8 @@ export class ExistingContactIndex {
     for (const key of this.getIdentityKeys(contact)) this.contactsByKey.set(key, contact);
   }
 
-  findContact(fields: CardFields): ContactSummary | null {
-    const contact = createCardContact(fields);
+  findContact(fields: DraftFields): ContactSummary | null {
+    const contact = createDraftContact(fields);
     // Colleagues share a switchboard and a fax, so those identify only a card without a name.
     const hasName = fields.name.trim() !== '';
     const phones = contact.phones.filter((phone) => !hasName || phone.label === 'mobile');

@@ -7,10 +7,3 @@ export interface CardFields {
   emails: string[];
   company: string;
 }
-
-export const EMPTY_CARD_FIELDS: CardFields = { name: '', phones: [], emails: [], company: '' };
-
-export function areCardFieldsBlank({ name, phones, emails, company }: CardFields): boolean {
-  const texts = [name, company, ...emails, ...phones.map((phone) => phone.number)];
-  return texts.every((text) => text.trim() === '');
-}

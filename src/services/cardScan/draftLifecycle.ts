@@ -7,7 +7,7 @@ import {
 } from '../database/scanDraftRepository';
 import type { ImageStore } from '../platform/images';
 import type { TextReader } from '../platform/textReader';
-import { areCardFieldsBlank, EMPTY_CARD_FIELDS, type CardFields } from './cardFields';
+import { EMPTY_DRAFT_FIELDS, getFilledTexts, toDraftFields, type DraftFields } from './draftFields';
 import { extractCardFields } from './extractCardFields';
 import { isDraftOpen, type ScanDraft } from './scanDraft';
 
@@ -35,9 +35,10 @@ export async function addDraft(
 async function recognizeFields(
   { imageStore, textReader }: ReadDependencies,
   imageKey: string,
-): Promise<CardFields> {
+): Promise<DraftFields> {
   const imageUri = await imageStore.getImageUri(imageKey);
-  return extractCardFields(imageUri === null ? [] : await textReader.readLines(imageUri));
+  const lines = imageUri === null ? [] : await textReader.readLines(imageUri);
+  return toDraftFields(extractCardFields(lines));
 }
 
 /** Leaves the draft `ready`, or `error` when its image is unreadable or yields no field. */
@@ -45,8 +46,10 @@ export async function recognizeDraft(
   dependencies: ReadDependencies,
   draft: ScanDraft,
 ): Promise<void> {
-  const fields = await recognizeFields(dependencies, draft.imageKey).catch(() => EMPTY_CARD_FIELDS);
-  const state = areCardFieldsBlank(fields) ? 'error' : 'ready';
+  const fields = await recognizeFields(dependencies, draft.imageKey).catch(
+    () => EMPTY_DRAFT_FIELDS,
+  );
+  const state = getFilledTexts(fields).length === 0 ? 'error' : 'ready';
   // The user may have discarded the draft meanwhile.
   updateScanDraft(dependencies.database, draft.id, ['reading'], { state, fields });
 }
@@ -56,8 +59,9 @@ export function requeueDraft(database: Database, draftId: number): void {
 }
 
 /** Typing into an `error` draft makes it `ready`. */
-export function editDraft(database: Database, draftId: number, fields: CardFields): void {
-  const changes = areCardFieldsBlank(fields) ? { fields } : { fields, state: 'ready' as const };
+export function editDraft(database: Database, draftId: number, fields: DraftFields): void {
+  const changes =
+    getFilledTexts(fields).length === 0 ? { fields } : { fields, state: 'ready' as const };
   updateScanDraft(database, draftId, ['ready', 'error'], changes);
 }
 

@@ -1,4 +1,4 @@
-import type { CardFields } from './cardFields';
+import type { DraftFields } from './draftFields';
 
 export const MAX_IMAGES_PER_SCAN = 50;
 
@@ -10,7 +10,7 @@ export interface ScanDraft {
   /** A key of the ImageStore. The image is deleted when the draft is saved or discarded. */
   imageKey: string;
   state: ScanDraftState;
-  fields: CardFields;
+  fields: DraftFields;
 }
 
 export function isDraftOpen(draft: ScanDraft): boolean {

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import { EMPTY_CARD_FIELDS } from '../cardScan/cardFields';
+import { EMPTY_DRAFT_FIELDS } from '../cardScan/draftFields';
 import type { ScanDraft, ScanDraftState } from '../cardScan/scanDraft';
 import type { Database } from './database';
 import { isInList } from './isInList';
@@ -18,7 +18,7 @@ export function readScanDraft(database: Database, draftId: number): ScanDraft | 
 export function insertScanDraft(database: Database, imageKey: string): void {
   database
     .insert(scanDrafts)
-    .values({ imageKey, state: 'reading', fields: EMPTY_CARD_FIELDS })
+    .values({ imageKey, state: 'reading', fields: EMPTY_DRAFT_FIELDS })
     .run();
 }
 

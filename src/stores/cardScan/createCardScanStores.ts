@@ -1,7 +1,10 @@
 import type { StoreDependencies } from '../storeDependencies';
+import { createCardScanStore, type CardScanStore } from './cardScanStore';
 
-export interface CardScanStores {}
+export interface CardScanStores {
+  cardScan: CardScanStore;
+}
 
 export function createCardScanStores(dependencies: StoreDependencies): CardScanStores {
-  return {};
+  return { cardScan: createCardScanStore(dependencies) };
 }
