@@ -10,6 +10,8 @@ const ROW_LANGUAGES = [BOTH_LANGUAGES, 'chi_sim'];
 const MIN_LINE_CONFIDENCE = 30;
 const SPARSE_TEXT_MODE = '11' as PSM;
 const SINGLE_LINE_MODE = '7' as PSM;
+/** The Chinese data sets parameters that this build lacks, and each would be logged as an error. */
+const ENGINE_CONFIG = 'debug_file /dev/null';
 
 type AssetPaths = Pick<Partial<WorkerOptions>, 'workerPath' | 'corePath'> & { langPath: string };
 
@@ -69,11 +71,16 @@ export class TesseractTextReader implements TextReader {
 
   private async startWorker(): Promise<Worker> {
     const { createWorker, OEM } = (await import('tesseract.js')).default;
-    return createWorker(BOTH_LANGUAGES, OEM.LSTM_ONLY, {
-      ...this.assetPaths,
-      cacheMethod: 'none',
-      // The job's promise rejects too. Without a handler, the error is also thrown uncaught.
-      errorHandler: () => undefined,
-    });
+    return createWorker(
+      BOTH_LANGUAGES,
+      OEM.LSTM_ONLY,
+      {
+        ...this.assetPaths,
+        cacheMethod: 'none',
+        // The job's promise rejects too. Without a handler, the error is also thrown uncaught.
+        errorHandler: () => undefined,
+      },
+      ENGINE_CONFIG,
+    );
   }
 }
