@@ -21,3 +21,8 @@ export const TWO_VALID_CARDS_AND_ONE_MALFORMED =
   createCard('N:Byron;Ada;;;', 'TEL;TYPE=CELL:415-555-0171') +
   'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Cut Short\r\n' +
   createCard('N:Hopper;Grace;;;', 'TEL;TYPE=CELL:415-555-0172');
+
+export function createPickedFile(text) {
+  const bytes = encodeUtf8(text);
+  return { name: 'contacts.vcf', byteCount: bytes.length, readBytes: async () => bytes };
+}

@@ -8,9 +8,12 @@ import { parseCard } from './parsing/parseCard';
 import { createPropertyParser } from './parsing/propertyParser';
 
 const CHUNK_BYTE_COUNT = 8 * 1024;
-const PROGRESS_TOTAL = 100;
-/** The share of `PROGRESS_TOTAL` that splitting the file into cards takes. */
-const SPLIT_PROGRESS = 50;
+
+/** Both counts are 0 until the number of cards is known. */
+interface ParseProgress {
+  completedCount: number;
+  totalCount: number;
+}
 
 /**
  * Reads vCard 2.1, 3.0 and 4.0. Malformed cards are returned in `skippedCards`.
@@ -32,7 +35,7 @@ export async function parseVCardFileInSlices(
   const steps = parseInSteps(bytes);
   let step = steps.next();
   while (!step.done) {
-    await jobControl.reportProgress(Math.floor(step.value), PROGRESS_TOTAL);
+    await jobControl.reportProgress(step.value.completedCount, step.value.totalCount);
     if (jobControl.isCancelled()) return null;
     step = steps.next();
   }
@@ -43,7 +46,7 @@ export async function parseVCardFileInSlices(
  * Yields its progress after each short step. It splits the whole file before it parses any card,
  * so that a file with too many cards is refused early.
  */
-function* parseInSteps(bytes: Uint8Array): Generator<number, ParsedVCardFile> {
+function* parseInSteps(bytes: Uint8Array): Generator<ParseProgress, ParsedVCardFile> {
   assertByteCountWithinLimit(bytes.length);
   const decoder = createFileDecoder(bytes);
   const cardSplitter = createCardSplitter();
@@ -53,7 +56,7 @@ function* parseInSteps(bytes: Uint8Array): Generator<number, ParsedVCardFile> {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
     lineReader.write(decoder.decodeChunk(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT)));
     assertCardCountWithinLimit(rawCards.length);
-    yield (offset / bytes.length) * SPLIT_PROGRESS;
+    yield { completedCount: 0, totalCount: 0 };
   }
   lineReader.end();
   assertCardCountWithinLimit(rawCards.length);
@@ -66,7 +69,7 @@ function* parseInSteps(bytes: Uint8Array): Generator<number, ParsedVCardFile> {
     const card = parseCard({ position, defect, properties: parseProperties(lines) }, decoder);
     if ('reason' in card) result.skippedCards.push(card);
     else result.cards.push(card);
-    yield SPLIT_PROGRESS + (position / rawCards.length) * (PROGRESS_TOTAL - SPLIT_PROGRESS);
+    yield { completedCount: position, totalCount: rawCards.length };
   }
   return result;
 }

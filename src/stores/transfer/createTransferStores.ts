@@ -1,7 +1,10 @@
 import type { StoreDependencies } from '../storeDependencies';
+import { createTransferStore, type TransferStore } from './transferStore';
 
-export interface TransferStores {}
+export interface TransferStores {
+  transfer: TransferStore;
+}
 
 export function createTransferStores(dependencies: StoreDependencies): TransferStores {
-  return {};
+  return { transfer: createTransferStore(dependencies) };
 }

@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 
 import { readExistingContact } from '../../contacts/verifiedWrites';
 import { readAppliedTags } from '../../database/tagStateRepository';
+import { getDisplayName } from '../../names/displayName';
 import { AddressBookError } from '../../platform/addressBook';
 import type { OutgoingFile } from '../../platform/fileTransfer';
 import type { JobControl } from '../../scheduling/jobControl';
@@ -9,6 +10,9 @@ import { getUserNickname } from '../../tagging/userNickname';
 import { readGroupNamesByContactId } from '../categories';
 import type { TransferDependencies } from '../transferDependencies';
 import { formatCard } from './formatCard';
+
+/** In code points. File systems allow 255 bytes. */
+const MAX_FILE_NAME_LENGTH = 50;
 
 export interface ExportRequest {
   contactIds: readonly string[];
@@ -33,6 +37,7 @@ export async function createExportFile(
   const omittedTagsById = includeTags ? new Map<string, string[]>() : readAppliedTags(database);
   const cards: string[] = [];
   const unreadableIds: string[] = [];
+  let lastDisplayName = '';
 
   for (const contactId of contactIds) {
     try {
@@ -41,6 +46,7 @@ export async function createExportFile(
       const photo = await addressBook.readPhoto(contactId);
       const groupNames = groupNamesById.get(contactId) ?? [];
       cards.push(formatCard({ contact: { ...contact, nickname }, groupNames, photo }));
+      lastDisplayName = getDisplayName(contact);
     } catch (error) {
       if (!(error instanceof AddressBookError) || error.code === 'permissionDenied') throw error;
       unreadableIds.push(contactId);
@@ -49,10 +55,16 @@ export async function createExportFile(
     if (jobControl.isCancelled()) return null;
   }
 
-  const name = `contacts-${format(Date.now(), 'yyyy-MM-dd-HHmm')}.vcf`;
+  const name = getFileName(contactIds.length === 1 ? lastDisplayName : '');
   return {
     file: { name, mimeType: 'text/vcard', text: cards.join('') },
     exportedCount: cards.length,
     unreadableIds,
   };
+}
+
+/** Names the file after `displayName`, or after the current time when that is empty. */
+function getFileName(displayName: string): string {
+  const baseName = [...displayName.replace(/\s+/g, ' ')].slice(0, MAX_FILE_NAME_LENGTH).join('');
+  return `${baseName || `contacts-${format(Date.now(), 'yyyy-MM-dd-HHmm')}`}.vcf`;
 }

@@ -28,15 +28,14 @@ export async function planImport(
   };
   const contacts = await addressBook.listContacts();
   const groupNamesById = readGroupNamesByContactId(database);
-  const totalCount = contacts.length + cards.length;
-  let completedCount = 0;
+  const totalCount = cards.length + skippedCards.length;
 
   const existingIndex = createCoverageIndex<{ contact: ContactSummary }>(options);
   const existingNames = new Set<string>();
   for (const contact of contacts) {
     existingIndex.add({ contact });
     existingNames.add(getNormalizedName(contact));
-    await jobControl.reportProgress(++completedCount, totalCount);
+    await jobControl.reportProgress(0, totalCount);
     if (jobControl.isCancelled()) return null;
   }
   existingNames.delete('');
@@ -76,7 +75,7 @@ export async function planImport(
 
   for (const card of cards) {
     if (!(await matchExistingContact(card))) addUnlessRepeated(card);
-    await jobControl.reportProgress(++completedCount, totalCount);
+    await jobControl.reportProgress(card.position, totalCount);
     if (jobControl.isCancelled()) return null;
   }
 

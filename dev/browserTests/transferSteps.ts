@@ -1,0 +1,58 @@
+import { expect, type Download } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import type { PreviewOptions, PreviewPage } from './PreviewPage';
+
+export async function openImportExport(app: PreviewPage, options?: PreviewOptions): Promise<void> {
+  await app.open(options);
+  await app.openManageEntry(app.t('manage.importExport'));
+}
+
+/** Presses `buttonName` and answers the file chooser that it opens. */
+export async function chooseFile(
+  app: PreviewPage,
+  file: { name: string; content: string | Buffer },
+  buttonName = app.t('transfer.home.chooseFile'),
+): Promise<void> {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.pressButton(buttonName);
+  const buffer = Buffer.from(file.content);
+  await (await chooser).setFiles({ name: file.name, mimeType: 'text/vcard', buffer });
+}
+
+/** Starts the export on the Export screen. The preview shares a file as a download. */
+export async function exportContacts(app: PreviewPage, count: number): Promise<Download> {
+  const download = app.page.waitForEvent('download');
+  await app.pressButton(app.t('transfer.exporting.start', { count }));
+  return download;
+}
+
+export async function readDownload(download: Download): Promise<string> {
+  return readFile(await download.path(), 'utf8');
+}
+
+/** Delays an address book method, so that its job lasts long enough to see and to cancel. */
+export async function delayAddressBook(
+  app: PreviewPage,
+  methodName: 'addContact' | 'readPhoto',
+): Promise<void> {
+  await app.page.evaluate((name) => {
+    const { addressBook } = window.preview;
+    const method = addressBook[name].bind(addressBook) as (argument: unknown) => Promise<never>;
+    addressBook[name] = async (argument: unknown) => {
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      return method(argument);
+    };
+  }, methodName);
+}
+
+export async function cancelJob(app: PreviewPage): Promise<void> {
+  await expect(app.getSheet().getByText(/^[1-9]/)).toBeVisible();
+  await app.pressButton(app.t('common.cancel'));
+}
+
+/** A file of `count` distinct contacts. */
+export function createNumberedCards(count: number): string {
+  const cards = Array.from({ length: count }, (_, index) => `FN:Guest ${index + 1}`);
+  return cards.map((line) => `BEGIN:VCARD\nVERSION:3.0\n${line}\nEND:VCARD\n`).join('');
+}
