@@ -108,7 +108,7 @@ export const transfer = {
     },
     invalidEncoding: {
       title: 'Skipped: the text would be garbled',
-      fix: 'The text is not in the encoding the file says it uses. Export it again as UTF-8, or save it as UTF-8 in a text editor.',
+      fix: 'The text is not UTF-8, and the file doesn’t name its real encoding, such as GBK. Export it again as UTF-8, or save it as UTF-8 in a text editor.',
     },
     unknownCharset: {
       title: 'Skipped: unknown text encoding',

@@ -92,7 +92,7 @@ export const transfer = {
     },
     invalidEncoding: {
       title: '已跳过：文字会变成乱码',
-      fix: '文字与文件标明的编码不符。请用 UTF-8 重新导出，或用文本编辑器另存为 UTF-8。',
+      fix: '文字不是 UTF-8 编码，文件也没有正确标明所用的编码（如 GBK）。请用 UTF-8 重新导出，或用文本编辑器另存为 UTF-8。',
     },
     unknownCharset: {
       title: '已跳过：无法识别文字编码',
