@@ -20,5 +20,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Where Buffer exists, @exodus/bytes takes Expo's UTF-8-only TextDecoder for Node's and fails to
+// load. Hermes has no Buffer, so loading the library without it selects the code that a phone runs.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
