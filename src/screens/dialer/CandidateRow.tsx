@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HighlightedText } from '../../components/HighlightedText';
 import { ListRow } from '../../components/ListRow';
-import { useTranslation } from '../../components/TranslationContext';
 import type { Candidate } from '../../services/search/searchByDigits';
 import { ContactAvatar } from '../shared/ContactAvatar';
-import { DETAIL_SEPARATOR, useNumberText } from '../shared/useNumberText';
+import { useNumberText } from '../shared/useNumberText';
 import { DetailsButton } from './DetailsButton';
 import type { CallNumber } from './useDialerCall';
 
@@ -24,8 +23,7 @@ export const CandidateRow = memo(function CandidateRow({
   onCall,
 }: CandidateRowProps): ReactElement {
   const { contact, phone, title, spelling, number, detail } = candidate;
-  const { formatLabel } = useTranslation();
-  const region = useNumberText().findRegion(phone.number);
+  const { formatNumberSuffix } = useNumberText();
   // The matched nickname or company is why the row is listed, so it outranks the pinyin.
   const annotation = detail ?? spelling;
 
@@ -60,9 +58,8 @@ export const CandidateRow = memo(function CandidateRow({
       }
       subtitle={
         <>
-          {formatLabel(phone.label) + DETAIL_SEPARATOR}
           <HighlightedText {...number} />
-          {region && DETAIL_SEPARATOR + region}
+          {formatNumberSuffix(candidate)}
         </>
       }
       action={<DetailsButton contact={contact} />}

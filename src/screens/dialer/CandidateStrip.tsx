@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from '../../components/theme/metrics';
+import { TOUCH_TARGET_SIZE } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/ThemeContext';
 import { Touchable } from '../../components/Touchable';
 import { useTranslation } from '../../components/TranslationContext';
@@ -63,7 +63,7 @@ export function CandidateStrip(): ReactElement {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  strip: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  strip: { gap: 6, paddingHorizontal: 3, paddingTop: 6 },
   target: { height: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {
     height: 36,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { useTranslation } from '../../components/TranslationContext';
 import type { KeyDefinition, KeySize } from './keypadLayout';
 import { TouchDownButton } from './TouchDownButton';
@@ -31,13 +32,20 @@ export function DigitKey({ definition, size, actions }: DigitKeyProps): ReactEle
       onLongPress={() => actions.holdKey(definition)}
     >
       <View style={isCompact ? styles.inline : styles.stacked}>
-        <AppText
-          allowFontScaling={false}
-          isNumeric
-          style={[styles.character, isCompact && styles.compactCharacter]}
-        >
-          {character}
-        </AppText>
+        {character === '*' ? (
+          // The font's asterisk is a small superscript.
+          <View style={styles.asterisk}>
+            <Icon name="asterisk" size={isCompact ? 16 : 19} color="text" />
+          </View>
+        ) : (
+          <AppText
+            allowFontScaling={false}
+            isNumeric
+            style={[styles.character, isCompact && styles.compactCharacter]}
+          >
+            {character}
+          </AppText>
+        )}
         <AppText
           variant="caption"
           color="secondaryText"
@@ -58,8 +66,9 @@ const styles = StyleSheet.create({
   stacked: { alignItems: 'center' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   character: { fontSize: 26, lineHeight: 30, fontWeight: '500' },
+  asterisk: { height: 30, justifyContent: 'center' },
   compactCharacter: { fontSize: 23 },
   stackedCaption: { height: 14, letterSpacing: 1.2 },
   inlineCaption: { width: 36, letterSpacing: 0.3 },
-  symbolCaption: { fontSize: 14 },
+  symbolCaption: { fontSize: 14, letterSpacing: 0 },
 });

@@ -41,7 +41,6 @@ export function KeypadPanel({ isHidden, onChangeHidden }: KeypadPanelProps): Rea
   }
   return (
     <View style={[styles.panel, LEFT_TO_RIGHT]}>
-      {isCompact && hasCandidates && <CandidateStrip />}
       <View style={[styles.body, side === 'left' && styles.mirrored]}>
         {side !== 'off' && (
           <View style={styles.rail}>
@@ -50,6 +49,7 @@ export function KeypadPanel({ isHidden, onChangeHidden }: KeypadPanelProps): Rea
           </View>
         )}
         <View style={styles.keys}>
+          {isCompact && hasCandidates && <CandidateStrip />}
           <NumberBar size={size} onPaste={actions.paste} />
           <Keypad size={size} actions={actions} onHide={hideKeypad} />
         </View>

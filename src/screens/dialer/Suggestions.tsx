@@ -35,7 +35,7 @@ export function Suggestions(): ReactElement {
         <ContactRow
           key={contact.id}
           contact={contact}
-          subtitle={describePhone(phone)}
+          subtitle={describePhone({ contact, phone })}
           action={<DetailsButton contact={contact} />}
           onPress={() => callNumber(phone.number, contact.id)}
         />

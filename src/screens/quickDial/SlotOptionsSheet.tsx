@@ -38,7 +38,7 @@ export function SlotOptionsSheet({ slot, target, onClose }: SlotOptionsSheetProp
   return (
     <ActionSheet
       title={getContactTitle(contact)}
-      message={describePhone(phone)}
+      message={describePhone(target)}
       onClose={onClose}
       actions={[
         {

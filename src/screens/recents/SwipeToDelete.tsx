@@ -9,9 +9,7 @@ import { createStylesHook } from '../../components/theme/ThemeContext';
 
 const ACTIVATION_DISTANCE = 16;
 const SCROLL_DISTANCE = 12;
-const DELETE_DISTANCE = 120;
-/** A flick counts for the distance that it would cover in this time. */
-const FLICK_PROJECTION_SECONDS = 0.1;
+const DELETE_DISTANCE = 96;
 
 interface SwipeToDeleteProps {
   recordId: number;
@@ -42,9 +40,8 @@ export function SwipeToDelete({
         .onUpdate(({ translationX }) => {
           offset.set(Math.min(translationX, 0));
         })
-        .onEnd(({ translationX, velocityX }, isCompleted) => {
-          const distance = -(translationX + velocityX * FLICK_PROJECTION_SECONDS);
-          if (isCompleted && distance > DELETE_DISTANCE) scheduleOnRN(onDelete, recordId);
+        .onEnd(({ translationX }, isCompleted) => {
+          if (isCompleted && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete, recordId);
           // Also after a delete, because the row stays if the delete fails.
           offset.set(withTiming(0));
         }),

@@ -1,5 +1,5 @@
 import { useTranslation } from '../../components/TranslationContext';
-import type { Phone } from '../../services/contacts/contact';
+import type { ContactPhone } from '../../services/calls/phoneDirectory';
 import { formatPhoneNumber } from '../../services/contacts/phoneNumber';
 import { getHomeRegion } from '../../services/statistics/homeRegion';
 import { useAppStore } from '../../stores/StoresContext';
@@ -9,8 +9,10 @@ export const DETAIL_SEPARATOR = ' · ';
 interface NumberText {
   formatNumber: (number: string) => string;
   findRegion: (number: string) => string | null;
-  /** "Mobile · 138 0000 4321 · Beijing" */
-  describePhone: (phone: Phone) => string;
+  /** What follows a number: " · Work · Beijing". A contact's only number needs no label. */
+  formatNumberSuffix: (target: ContactPhone) => string;
+  /** The number and its suffix. The number is first, so a narrow row never cuts it off. */
+  describePhone: (target: ContactPhone) => string;
 }
 
 /** Describes phone numbers for the user's region and language. */
@@ -21,12 +23,17 @@ export function useNumberText(): NumberText {
   const findRegion = (number: string): string | null =>
     getHomeRegion(number, defaultRegion, language);
 
+  function formatNumberSuffix({ contact, phone }: ContactPhone): string {
+    const label = contact.phones.length > 1 ? formatLabel(phone.label) : null;
+    return [label, findRegion(phone.number)]
+      .map((detail) => (detail ? DETAIL_SEPARATOR + detail : ''))
+      .join('');
+  }
+
   return {
     formatNumber,
     findRegion,
-    describePhone: ({ label, number }) =>
-      [formatLabel(label), formatNumber(number), findRegion(number)]
-        .filter(Boolean)
-        .join(DETAIL_SEPARATOR),
+    formatNumberSuffix,
+    describePhone: (target) => formatNumber(target.phone.number) + formatNumberSuffix(target),
   };
 }

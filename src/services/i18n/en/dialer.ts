@@ -30,7 +30,7 @@ export const dialer = {
     nothingToRecall: 'Type a number to call.',
   },
   hintTitle: 'Spell a name or dial a number',
-  hintMessage: 'Initials are enough: Z T is 9 8.',
+  hintMessage: 'Initials are enough. For Z T, press 9 then 8.',
   noContactsMessage: 'Contacts you add can be found by their initials.',
   frequent: 'Frequently called',
   noMatch: 'No matching contacts',
