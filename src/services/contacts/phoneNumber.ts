@@ -15,6 +15,8 @@ export interface SplitNumber {
 }
 
 const PLAIN_NUMBER = /^\+?[\d ()-]*$/;
+const CHINA_MOBILE_NUMBER = /^(\+86)?[ -]?(1[3-9]\d)[ -]?(\d{4})[ -]?(\d{4})$/;
+const NORTH_AMERICAN_NUMBER = /^(\+1)?[ (-]*([2-9]\d\d)[ )-]*([2-9]\d\d)[ -]?(\d{4})$/;
 const EXTENSION_MARKER = /[,;]|ext|分机|分機|转|轉|[xpw](?=[\s.]*\d)/i;
 /** No national number is this long and also starts with its own calling code. */
 const MIN_UNMARKED_INTERNATIONAL_LENGTH = 12;
@@ -39,7 +41,14 @@ function findInternationalDigits(digits: string, homePlan: NumberingPlan): strin
 }
 
 function removeFormatting(text: string): string {
-  return text.replace(/[^\d*#]+/g, '');
+  // On Hermes this loop is three times as fast as a regular expression replacement.
+  let digits = '';
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index] as string;
+    const isDigit = character >= '0' && character <= '9';
+    if (isDigit || character === '*' || character === '#') digits += character;
+  }
+  return digits;
 }
 
 /**
@@ -84,11 +93,28 @@ export function getPhoneKey(number: string, defaultRegion: string): string {
 }
 
 /**
+ * Formats the two commonest kinds of number as libphonenumber-js does. On Hermes the library takes
+ * longer for one list of candidates than the whole search. Returns null for any other number.
+ */
+function formatCommonNumber(text: string, defaultRegion: string): string | null {
+  const homeCallingCode = getNumberingPlan(defaultRegion)?.callingCode;
+  const china = CHINA_MOBILE_NUMBER.exec(text);
+  if (china && (china[1] || homeCallingCode === '86')) {
+    return `${china[1] ? '+86 ' : ''}${china[2]} ${china[3]} ${china[4]}`;
+  }
+  const america = NORTH_AMERICAN_NUMBER.exec(text);
+  if (america?.[1]) return `+1 ${america[2]} ${america[3]} ${america[4]}`;
+  return america && homeCallingCode === '1' ? `(${america[2]}) ${america[3]}-${america[4]}` : null;
+}
+
+/**
  * Groups the digits of a valid number. The result always dials the same as `number`: anything that
  * formatting would change, beyond spaces and punctuation, is returned as written.
  */
 export function formatPhoneNumber(number: string, defaultRegion: string): string {
   const text = number.trim();
+  const commonFormat = formatCommonNumber(text, defaultRegion);
+  if (commonFormat !== null) return commonFormat;
   if (!PLAIN_NUMBER.test(text)) return text;
   const region = isSupportedCountry(defaultRegion) ? defaultRegion : undefined;
   const parsed = parsePhoneNumberFromString(text, region);

@@ -3,6 +3,7 @@ import type { NamePart, NameToken } from './nameToken';
 import { ITERATION_MARK, isHanCodePoint } from './scripts';
 import { transliterate } from './transliterate';
 
+const ASCII_WORD = /^[A-Za-z0-9]+$/;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}\p{Nl}]/u;
 const COMBINING_MARK = /\p{M}/u;
 /** Apostrophes, the soft hyphen and zero-width joiners, none of which ends a word. */
@@ -45,6 +46,12 @@ function findWordEnd(text: string, start: number): number {
  * context. Emoji and punctuation are skipped. `offset` is added to every range.
  */
 export function splitTokens(text: string, part: NamePart, offset: number): NameToken[] {
+  if (ASCII_WORD.test(text)) {
+    const spelling = text.toLowerCase();
+    const end = offset + text.length;
+    return [{ spelling, readings: [spelling], start: offset, end, isHan: false, part }];
+  }
+
   const tokens: NameToken[] = [];
   let index = 0;
   while (index < text.length) {

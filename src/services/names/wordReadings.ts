@@ -2,13 +2,19 @@ import { pinyin } from 'pinyin-pro';
 
 import { type NameToken, setMainReading } from './nameToken';
 import { toSimplified } from './simplifiedForms';
+import { transliterate } from './transliterate';
 
 /** 行 reads "hang" in the names of banks and shops, most of which pinyin-pro lacks. */
 const SHOP_SUFFIX = /[招农中交分支总商洋车琴表茶酒米药金当卖]行(?![政为动程星者健])/g;
 
+/** pinyin-pro's own tone removal takes as long as its lookup, and most syllables do not need it. */
+function removeTone(syllable: string): string {
+  return transliterate(syllable.replace(/[üǖǘǚǜ]/, 'v'));
+}
+
 function getWordReadings(word: string): string[] {
   const simplified = toSimplified(word);
-  const readings = pinyin(simplified, { type: 'array', toneType: 'none', v: true });
+  const readings = pinyin(simplified, { type: 'array' });
   for (const match of simplified.matchAll(SHOP_SUFFIX)) {
     readings[Array.from(simplified.slice(0, match.index)).length + 1] = 'hang';
   }
@@ -27,7 +33,8 @@ export function applyWordReadings(text: string, tokens: readonly NameToken[]): v
 
   const readings = getWordReadings(text.slice(first.start, last.end));
   tokens.forEach((token, index) => {
-    const reading = readings[index];
-    if (reading && token.readings.includes(reading)) setMainReading(token, reading);
+    if (token.readings.length === 1) return;
+    const reading = removeTone(readings[index] ?? '');
+    if (token.readings.includes(reading)) setMainReading(token, reading);
   });
 }

@@ -1,7 +1,7 @@
 import { mapLettersToKeys } from '../names/keypad';
 import type { NameToken } from '../names/nameToken';
 import { type Criterion, MatchRank } from './criteria';
-import { getTokenSequences } from './searchTerms';
+import { hasMiddleNames } from './searchTerms';
 
 /** The letters `start` to `end` of the token's `reading` are part of the match. */
 export interface TokenSpan {
@@ -71,11 +71,11 @@ function alignMidWord(alignment: Alignment, query: string): TokenSpan[] | null {
 }
 
 function alignPartialTokens(alignment: Alignment, query: string): TokenSpan[] | null {
-  for (const tokens of getTokenSequences(alignment.tokens)) {
-    const spans = alignFromAnyToken({ ...alignment, tokens }, query);
-    if (spans) return spans;
-  }
-  return null;
+  const { tokens } = alignment;
+  const spans = alignFromAnyToken(alignment, query);
+  if (spans || !hasMiddleNames(tokens)) return spans;
+  const outerTokens = [...tokens.slice(0, 1), ...tokens.slice(-1)];
+  return alignFrom({ ...alignment, tokens: outerTokens }, query, 0, 0);
 }
 
 /** Locates, in `tokens`, the match that `criterion` found in the terms made from them. */

@@ -8,9 +8,17 @@ export interface Column {
   rowEnds: readonly number[];
 }
 
-export function createColumn(rows: readonly string[]): Column {
+/** Rows without a match are skipped this many at a time. */
+const ROW_STRIDE = 8;
+
+export function createColumn<Item>(items: readonly Item[], getRow: (item: Item) => string): Column {
+  const rows = items.map(getRow);
+  const rowEnds = new Array<number>(rows.length);
   let offset = 0;
-  const rowEnds = rows.map((row) => (offset += row.length + 1));
+  for (let row = 0; row < rows.length; row++) {
+    offset += (rows[row] as string).length + 1;
+    rowEnds[row] = offset;
+  }
   return { text: rows.join('\n'), rowEnds };
 }
 
@@ -39,6 +47,7 @@ export function collectRows<Item>(
         ? text.indexOf(pattern, start)
         : findPattern(text, pattern, start);
     if (offset === -1) return;
+    while ((rowEnds[row + ROW_STRIDE] ?? offset + 1) <= offset) row += ROW_STRIDE;
     while ((rowEnds[row] as number) <= offset) row++;
     if (isExcluded[row] === 0) {
       isExcluded[row] = 1;

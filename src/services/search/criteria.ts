@@ -1,12 +1,13 @@
 import { getNumberingPlan } from '../contacts/numberingPlan';
 import type { Column } from './column';
-import type {
-  Alphabet,
-  LiteralColumnName,
-  SearchSection,
-  SpellingColumnName,
-} from './searchSection';
-import { createPartialTokenPattern, MAX_TERM_LENGTH, TERM_END, TERM_START } from './searchTerms';
+import type { LiteralColumnName, SearchSection, SpellingColumnName } from './searchSection';
+import {
+  type Alphabet,
+  createPartialTokenPattern,
+  MAX_TERM_LENGTH,
+  TERM_END,
+  TERM_START,
+} from './searchTerms';
 
 /** How a contact matched. A lower value ranks higher. */
 export enum MatchRank {

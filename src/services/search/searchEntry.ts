@@ -2,7 +2,7 @@ import type { ContactSummary } from '../contacts/contact';
 import { mapLettersToKeys } from '../names/keypad';
 import type { NameToken, TokenizedName } from '../names/nameToken';
 import { tokenizeName, tokenizeText } from '../names/tokenizeName';
-import { getWordTerms } from './searchTerms';
+import { type Alphabet, getWordTerms } from './searchTerms';
 
 export const OTHER_SECTION_LETTER = '#';
 
@@ -10,7 +10,7 @@ export const OTHER_SECTION_LETTER = '#';
 export interface SearchableText {
   text: string;
   tokens: readonly NameToken[];
-  terms: string;
+  terms: Record<Alphabet, string>;
 }
 
 export interface SearchEntry {
@@ -28,7 +28,7 @@ export interface SearchEntry {
 /** Many contacts share a company, so one build tokenizes each company once. */
 export type CompanyCache = Map<string, SearchableText>;
 
-const EMPTY_TEXT: SearchableText = { text: '', tokens: [], terms: '' };
+const EMPTY_TEXT: SearchableText = { text: '', tokens: [], terms: { letters: '', keys: '' } };
 
 function createSearchableText(text: string): SearchableText {
   if (text === '') return EMPTY_TEXT;
@@ -75,7 +75,7 @@ function getCompany(company: string, cache: CompanyCache): SearchableText {
 export function createSearchEntry(contact: ContactSummary, companies: CompanyCache): SearchEntry {
   const name = tokenizeName(contact);
   let sortKey = '';
-  for (const token of name.tokens) sortKey += `${token.spelling} `;
+  for (const token of name.tokens) sortKey += token.spelling + ' ';
   const isCompanyName = name.tokens[0]?.part === 'company';
   return {
     contact,

@@ -1,12 +1,8 @@
 import type { Phone } from '../contacts/contact';
-import { mapLettersToKeys } from '../names/keypad';
 import { type Column, createColumn } from './column';
 import { getNumberTerms } from './numberTerms';
 import { compareEntries, type SearchEntry } from './searchEntry';
-import { getTokenTerms, TERM_START, writeTokenLines } from './searchTerms';
-
-/** A query is typed either as letters or as the keypad digits that stand for them. */
-export type Alphabet = 'letters' | 'keys';
+import { type Alphabet, getTokenTerms, TERM_START, type TokenTerms } from './searchTerms';
 
 export type SpellingColumnName =
   'initials' | 'wholeSpelling' | 'laterSpellings' | 'tokenLines' | 'nickname' | 'company';
@@ -28,8 +24,19 @@ export function isCallable(phone: Phone): boolean {
   return phone.number.trim() !== '';
 }
 
-function toKeyColumn({ text, rowEnds }: Column): Column {
-  return { text: mapLettersToKeys(text), rowEnds };
+function createSpellingColumns(
+  entries: readonly SearchEntry[],
+  nameTerms: readonly Record<Alphabet, TokenTerms>[],
+  alphabet: Alphabet,
+): Record<SpellingColumnName, Column> {
+  return {
+    initials: createColumn(nameTerms, (terms) => terms[alphabet].initials),
+    wholeSpelling: createColumn(nameTerms, (terms) => terms[alphabet].wholeSpelling),
+    laterSpellings: createColumn(nameTerms, (terms) => terms[alphabet].laterSpellings),
+    tokenLines: createColumn(nameTerms, (terms) => terms[alphabet].tokenLines),
+    nickname: createColumn(entries, (entry) => entry.nickname.terms[alphabet]),
+    company: createColumn(entries, (entry) => entry.company.terms[alphabet]),
+  };
 }
 
 function getEmailTerms({ contact }: SearchEntry): string {
@@ -45,35 +52,20 @@ export function createSearchSection(
   const entries = [...unsortedEntries].sort(compareEntries);
   const nameTerms = entries.map((entry) => getTokenTerms(entry.name.tokens));
   const numberTerms = entries.map((entry) => getNumberTerms(entry.contact.phones, defaultRegion));
-  const letters = {
-    initials: createColumn(nameTerms.map((terms) => terms.initials)),
-    wholeSpelling: createColumn(nameTerms.map((terms) => terms.wholeSpelling)),
-    laterSpellings: createColumn(nameTerms.map((terms) => terms.laterSpellings)),
-    tokenLines: createColumn(entries.map((entry) => writeTokenLines(entry.name.tokens))),
-    nickname: createColumn(entries.map((entry) => entry.nickname.terms)),
-    company: createColumn(entries.map((entry) => entry.company.terms)),
-  };
   return {
     entries,
     hasNoNumber: new Uint8Array(
       entries.map((entry) => (entry.contact.phones.some(isCallable) ? 0 : 1)),
     ),
-    letters,
-    keys: {
-      initials: toKeyColumn(letters.initials),
-      wholeSpelling: toKeyColumn(letters.wholeSpelling),
-      laterSpellings: toKeyColumn(letters.laterSpellings),
-      tokenLines: toKeyColumn(letters.tokenLines),
-      nickname: toKeyColumn(letters.nickname),
-      company: toKeyColumn(letters.company),
-    },
+    letters: createSpellingColumns(entries, nameTerms, 'letters'),
+    keys: createSpellingColumns(entries, nameTerms, 'keys'),
     literal: {
-      writtenDigits: createColumn(numberTerms.map((terms) => terms.writtenDigits)),
-      numberForms: createColumn(numberTerms.map((terms) => terms.forms)),
-      emails: createColumn(entries.map(getEmailTerms)),
-      name: createColumn(entries.map((entry) => TERM_START + entry.name.displayName)),
-      nickname: createColumn(entries.map((entry) => entry.nickname.text)),
-      company: createColumn(entries.map((entry) => entry.company.text)),
+      writtenDigits: createColumn(numberTerms, (terms) => terms.writtenDigits),
+      numberForms: createColumn(numberTerms, (terms) => terms.forms),
+      emails: createColumn(entries, getEmailTerms),
+      name: createColumn(entries, (entry) => TERM_START + entry.name.displayName),
+      nickname: createColumn(entries, (entry) => entry.nickname.text),
+      company: createColumn(entries, (entry) => entry.company.text),
     },
   };
 }

@@ -1,4 +1,8 @@
+import { mapLettersToKeys } from '../names/keypad';
 import type { NameToken } from '../names/nameToken';
+
+/** A query is typed either as letters or as the keypad digits that stand for them. */
+export type Alphabet = 'letters' | 'keys';
 
 /**
  * A term is a string that a query can be a prefix of. Terms are written as `<term>`, so that
@@ -9,35 +13,12 @@ export const TERM_END = '>';
 
 /** Longer spellings and queries are compared by this many characters. */
 export const MAX_TERM_LENGTH = 32;
-/** Bounds the combinations of readings. Past it, a further reading combines only with main ones. */
-const MAX_VARIANT_COUNT = 24;
+/** Past this many combinations of readings, a further reading combines with the main ones only. */
+const MAX_SEQUENCE_COUNT = 48;
+/** Bounds the work for a paragraph pasted into a name field. Later tokens are not searchable. */
+const MAX_TOKEN_COUNT = 40;
 
-/** Every combination of a head and a tail. The first combines the first head and the first tail. */
-function prependVariants(heads: readonly string[], tails: readonly string[]): string[] {
-  const variants: string[] = [];
-  const isWithinLimit = heads.length * tails.length <= MAX_VARIANT_COUNT;
-  for (const head of heads) {
-    const isMainHead = variants.length === 0;
-    for (const tail of tails) {
-      const variant = head + tail;
-      variants.push(variant.length > MAX_TERM_LENGTH ? variant.slice(0, MAX_TERM_LENGTH) : variant);
-      if (!isWithinLimit && !isMainHead) break;
-    }
-  }
-  return variants.length > 2 * MAX_VARIANT_COUNT ? [...new Set(variants)] : variants;
-}
-
-function writeTerms(terms: readonly string[]): string {
-  let text = '';
-  for (const term of terms) text += TERM_START + term + TERM_END;
-  return text;
-}
-
-function getInitialVariants({ spelling, readings }: NameToken): string[] {
-  if (readings.length === 1) return [spelling.charAt(0)];
-  return [...new Set(readings.map((reading) => reading.charAt(0)))];
-}
-
+/** The searchable forms of a name in one alphabet. The examples are for Zack Taylor. */
 export interface TokenTerms {
   /** `<zt>` */
   initials: string;
@@ -45,51 +26,85 @@ export interface TokenTerms {
   wholeSpelling: string;
   /** The spelling from each later token to the end: `<taylor>`. */
   laterSpellings: string;
+  /** ` zack taylor`, one line for each way to read the name, for `createPartialTokenPattern`. */
+  tokenLines: string;
 }
 
-export function getTokenTerms(tokens: readonly NameToken[]): TokenTerms {
-  let initials = [''];
-  let spellings = [''];
-  let wholeSpelling = '';
-  let laterSpellings = '';
-  for (let index = tokens.length - 1; index >= 0; index--) {
-    const token = tokens[index] as NameToken;
-    initials = prependVariants(getInitialVariants(token), initials);
-    spellings = prependVariants(token.readings, spellings);
-    laterSpellings += wholeSpelling;
-    wholeSpelling = writeTerms(spellings);
+/** Each way to read `tokens`, as one reading per token. The main readings come first. */
+function getReadingSequences(tokens: readonly NameToken[]): string[][] {
+  const mainSequence = tokens.map((token) => token.spelling);
+  const sequences = [mainSequence];
+  for (let index = 0; index < tokens.length; index++) {
+    const { readings } = tokens[index] as NameToken;
+    if (readings.length === 1) continue;
+    const isWithinLimit = sequences.length * readings.length <= MAX_SEQUENCE_COUNT;
+    for (const sequence of isWithinLimit ? [...sequences] : [mainSequence]) {
+      for (const reading of readings.slice(1)) {
+        sequences.push(sequence.map((other, position) => (position === index ? reading : other)));
+      }
+    }
   }
-  return { initials: writeTerms(initials), wholeSpelling, laterSpellings };
+  return sequences;
+}
+
+/** Partial tokens can leave out the middle names of a name such as Zoe Tess Adams. */
+export function hasMiddleNames(tokens: readonly NameToken[]): boolean {
+  return tokens.length > 2 && !tokens[0]?.isHan && !tokens[tokens.length - 1]?.isHan;
+}
+
+function addTerm(terms: string, text: string): string {
+  const term = TERM_START + text + TERM_END;
+  return terms !== '' && terms.includes(term) ? terms : terms + term;
+}
+
+function addSequence(terms: TokenTerms, sequence: readonly string[]): void {
+  let initials = '';
+  let spelling = '';
+  // From the last token to the first, because each spelling ends with the ones after it.
+  for (let index = sequence.length - 1; index >= 0; index--) {
+    const reading = sequence[index] as string;
+    initials = reading[0] + initials;
+    spelling = reading + spelling;
+    if (spelling.length > MAX_TERM_LENGTH) spelling = spelling.slice(0, MAX_TERM_LENGTH);
+    if (index > 0) terms.laterSpellings = addTerm(terms.laterSpellings, spelling);
+  }
+  terms.initials = addTerm(terms.initials, initials);
+  terms.wholeSpelling = addTerm(terms.wholeSpelling, spelling);
+  terms.tokenLines += ' ' + sequence.join(' ') + '\n';
+}
+
+function createEmptyTerms(): TokenTerms {
+  return { initials: '', wholeSpelling: '', laterSpellings: '', tokenLines: '' };
+}
+
+export function getTokenTerms(allTokens: readonly NameToken[]): Record<Alphabet, TokenTerms> {
+  const tokens =
+    allTokens.length > MAX_TOKEN_COUNT ? allTokens.slice(0, MAX_TOKEN_COUNT) : allTokens;
+  const letters = createEmptyTerms();
+  const keys = createEmptyTerms();
+  for (const letterSequence of getReadingSequences(tokens)) {
+    const keySequence = letterSequence.map(mapLettersToKeys);
+    addSequence(letters, letterSequence);
+    addSequence(keys, keySequence);
+    if (hasMiddleNames(allTokens)) {
+      letters.tokenLines += ` ${letterSequence[0]} ${letterSequence[tokens.length - 1]}\n`;
+      keys.tokenLines += ` ${keySequence[0]} ${keySequence[tokens.length - 1]}\n`;
+    }
+  }
+  return { letters, keys };
 }
 
 /** The terms of a nickname or a company: its spelling from any word on, and its initials. */
-export function getWordTerms(tokens: readonly NameToken[]): string {
-  const { initials, wholeSpelling, laterSpellings } = getTokenTerms(tokens);
-  return wholeSpelling + laterSpellings + initials;
-}
-
-/** The orders in which partial tokens can be typed: all tokens, or without the middle names. */
-export function getTokenSequences(tokens: readonly NameToken[]): (readonly NameToken[])[] {
-  const first = tokens[0];
-  const last = tokens[tokens.length - 1];
-  if (tokens.length < 3 || !first || !last || first.isHan || last.isHan) return [tokens];
-  return [tokens, [first, last]];
-}
-
-/** Writes each sequence on a line, as ` |zhang |le|yue`, for `createPartialTokenPattern`. */
-export function writeTokenLines(tokens: readonly NameToken[]): string {
-  let text = '';
-  for (const sequence of getTokenSequences(tokens)) {
-    for (const { spelling, readings } of sequence) {
-      text += ` |${readings.length === 1 ? spelling : readings.join('|')}`;
-    }
-    text += '\n';
-  }
-  return text;
+export function getWordTerms(tokens: readonly NameToken[]): Record<Alphabet, string> {
+  const { letters, keys } = getTokenTerms(tokens);
+  return {
+    letters: letters.wholeSpelling + letters.laterSpellings + letters.initials,
+    keys: keys.wholeSpelling + keys.laterSpellings + keys.initials,
+  };
 }
 
 /** Matches `query` as prefixes of consecutive tokens. `query` holds only letters and digits. */
 export function createPartialTokenPattern(query: string): RegExp {
-  const optionalJumpToNextToken = '(?:[^ \\n]* [^ \\n]*\\|)?';
-  return new RegExp(`\\|${query.split('').join(optionalJumpToNextToken)}`, 'g');
+  const optionalJumpToNextToken = '(?:\\w* )?';
+  return new RegExp(` ${query.split('').join(optionalJumpToNextToken)}`, 'g');
 }
