@@ -28,8 +28,9 @@ const TRUNK_PREFIX_BY_CALLING_CODE: Record<string, string> = {
   229: '',
   241: '',
   242: '',
-  375: '8',
+  375: '80',
   378: '',
+  993: '8',
 };
 
 const plansByRegion = new Map<string, NumberingPlan | null>();

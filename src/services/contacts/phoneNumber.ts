@@ -1,5 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
+import { toKeypadDigits } from '../names/keypad';
 import { findNumberingPlan, getNumberingPlan, type NumberingPlan } from './numberingPlan';
 
 export interface SplitNumber {
@@ -17,7 +18,11 @@ export interface SplitNumber {
 const PLAIN_NUMBER = /^\+?[\d ()-]*$/;
 const CHINA_MOBILE_NUMBER = /^(\+86)?[ -]?(1[3-9]\d)[ -]?(\d{4})[ -]?(\d{4})$/;
 const NORTH_AMERICAN_NUMBER = /^(\+1)?[ (-]*([2-9]\d\d)[ )-]*([2-9]\d\d)[ -]?(\d{4})$/;
-const EXTENSION_MARKER = /[,;]|ext|分机|分機|转|轉|[xpw](?=[\s.]*\d)/i;
+/** Letters after too few digits for a number, as in 1-800-FLOWERS, are dialled as keys. */
+const VANITY_NUMBER = /^\+?\d(?:[ ().-]*\d){2,6}[ ).-]*[A-Z][A-Z\d-]{3,}$/;
+/** Its mobile numbers differ in the middle: 011 15 2345 6789 is +54 9 11 2345 6789. */
+const ARGENTINA_CALLING_CODE = '54';
+const EXTENSION_MARKER = /[,;]|ext(?=\D*\d)|分机|分機|转|轉|[xpw](?=[\s.]*\d)/i;
 /** No national number is this long and also starts with its own calling code. */
 const MIN_UNMARKED_INTERNATIONAL_LENGTH = 12;
 
@@ -67,6 +72,7 @@ export function splitPhoneNumber(number: string, defaultRegion: string): SplitNu
     extension = removeFormatting(text.slice(mainPart.length));
     hasPlus = /^\D*\+/.test(mainPart);
     isServiceCode = /[*#]/.test(mainPart);
+    if (VANITY_NUMBER.test(mainPart)) mainPart = toKeypadDigits(mainPart);
   }
   const digits = removeFormatting(mainPart);
 
@@ -88,7 +94,10 @@ export function splitPhoneNumber(number: string, defaultRegion: string): SplitNu
 export function getPhoneKey(number: string, defaultRegion: string): string {
   if (!/[\d０-９]/.test(number)) return '';
   const { plan, nationalNumber, extension } = splitPhoneNumber(number, defaultRegion);
-  const key = plan ? `+${plan.callingCode}${nationalNumber}` : nationalNumber;
+  let key = plan ? `+${plan.callingCode}${nationalNumber}` : nationalNumber;
+  if (plan?.callingCode === ARGENTINA_CALLING_CODE) {
+    key = parsePhoneNumberFromString(key)?.number ?? key;
+  }
   return extension === '' ? key : `${key};${extension}`;
 }
 

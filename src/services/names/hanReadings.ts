@@ -52,7 +52,7 @@ function lookUpReadings(character: string): readonly string[] {
 export function getHanReadings(character: string): readonly string[] {
   let readings = readingsByCharacter.get(character);
   if (!readings) {
-    readings = lookUpReadings(character);
+    readings = lookUpReadings(character.normalize('NFKC'));
     readingsByCharacter.set(character, readings);
   }
   return readings;

@@ -100,19 +100,22 @@ export function applyPhoneticFields(
   const family = name.filter((token) => token.part === 'family');
   const given = name.filter((token) => token.part !== 'family');
 
-  if (familyWords.length > 0 && givenWords.length > 0) {
-    if (assignSyllables([...familyWords, ...givenWords], [name])) return;
-    if (isNameInOneField && !assignSyllables(familyWords, [family])) {
-      mergeTokens(tokens, name, [...familyWords, ...givenWords].join(''));
-      return;
-    }
-    if (!assignSyllables(familyWords, [family])) mergeTokens(tokens, family, familyWords.join(''));
-    if (!assignSyllables(givenWords, [given])) mergeTokens(tokens, given, givenWords.join(''));
-    return;
+  // Kana and Hangul give the reading of a whole word, which pinyin syllables would cut wrongly.
+  const isRomanized = !hasEastAsianScript(contact.phoneticFamily + contact.phoneticGiven);
+
+  function applyWords(words: string[], targets: NameToken[][], mergeTarget: NameToken[]): void {
+    if (words.length === 0 || (isRomanized && assignSyllables(words, targets))) return;
+    mergeTokens(tokens, mergeTarget, words.join(''));
   }
 
-  // A lone phonetic field holds the reading of its own part or of the whole name.
-  const [words, part] = familyWords.length > 0 ? [familyWords, family] : [givenWords, given];
-  if (words.length === 0 || assignSyllables(words, [part, name])) return;
-  mergeTokens(tokens, isNameInOneField ? name : part, words.join(''));
+  if (familyWords.length === 0 || givenWords.length === 0) {
+    // A lone phonetic field holds the reading of its own part or of the whole name.
+    const part = familyWords.length > 0 ? family : given;
+    applyWords([...familyWords, ...givenWords], [part, name], isNameInOneField ? name : part);
+  } else if (isNameInOneField) {
+    applyWords([...familyWords, ...givenWords], [name], name);
+  } else if (!isRomanized || !assignSyllables([...familyWords, ...givenWords], [name])) {
+    applyWords(familyWords, [family], family);
+    applyWords(givenWords, [given], given);
+  }
 }

@@ -1,5 +1,5 @@
 const EAST_ASIAN_CHARACTER =
-  /[\u1100-\u11ff\u3005\u3007\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\uff66-\uff9f]|[\ud840-\ud8bf][\udc00-\udfff]/;
+  /[\u1100-\u11ff\u2f00-\u2fd5\u3005\u3007\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3\uf900-\ufaff\uff66-\uff9f]|[\ud840-\ud8bf][\udc00-\udfff]/;
 
 /** The iteration mark 々 repeats the character before it. */
 export const ITERATION_MARK = 0x3005;
@@ -11,6 +11,8 @@ export function isHanCodePoint(codePoint: number): boolean {
     (codePoint >= 0x3400 && codePoint <= 0x4dbf) ||
     (codePoint >= 0xf900 && codePoint <= 0xfaff) ||
     (codePoint >= 0x20000 && codePoint <= 0x3ffff) ||
+    // Kangxi radicals, which text copied from a PDF often has in place of ordinary characters.
+    (codePoint >= 0x2f00 && codePoint <= 0x2fd5) ||
     codePoint === ITERATION_MARK ||
     codePoint === IDEOGRAPHIC_ZERO
   );

@@ -16,7 +16,7 @@ function toTextRanges(text: string, { start, end }: TextRange): TextRange[] {
   let count = 0;
   for (let index = 0; index < text.length && start < end; index++) {
     if (!DIAL_CHARACTERS.includes(text.charAt(index))) continue;
-    if (count === start) rangeStart = index;
+    if (count === start) rangeStart = text.charAt(index - 1) === '+' ? index - 1 : index;
     if (++count === end) return [{ start: rangeStart, end: index + 1 }];
   }
   return [];

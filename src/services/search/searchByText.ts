@@ -36,6 +36,7 @@ interface QueryWord {
 }
 
 const PHONE_NUMBER_QUERY = /^[\d\s+*#().-]+$/;
+const FULL_WIDTH_ASCII = /[！-～]+/g;
 const MAX_WORD_COUNT = 8;
 
 function splitQueryWords(query: string): QueryWord[] {
@@ -106,7 +107,7 @@ function matchEveryWord(index: SearchIndex, words: readonly QueryWord[]): TextMa
  */
 export function searchByText(index: SearchIndex, input: string): TextMatch[] {
   const { defaultRegion } = index;
-  const query = input.normalize('NFKC').trim();
+  const query = input.replace(FULL_WIDTH_ASCII, (text) => text.normalize('NFKC')).trim();
   if (query === '') {
     return index.entries.map((entry) => ({
       contact: entry.contact,

@@ -1,7 +1,7 @@
 import type { ContactSummary } from '../contacts/contact';
-import { mapLettersToKeys } from '../names/keypad';
 import type { NameToken, TokenizedName } from '../names/nameToken';
 import { tokenizeName, tokenizeText } from '../names/tokenizeName';
+import { generateComponentTags } from '../tagging/generateTags';
 import { type Alphabet, getWordTerms } from './searchTerms';
 
 export const OTHER_SECTION_LETTER = '#';
@@ -28,6 +28,14 @@ export interface SearchEntry {
 /** Many contacts share a company, so one build tokenizes each company once. */
 export type CompanyCache = Map<string, SearchableText>;
 
+const GENERATED_COMPONENTS = [
+  'initials',
+  'fullSpelling',
+  'givenSpelling',
+  'digits',
+  'partialWord',
+] as const;
+
 const EMPTY_TEXT: SearchableText = { text: '', tokens: [], terms: { letters: '', keys: '' } };
 
 function createSearchableText(text: string): SearchableText {
@@ -36,31 +44,18 @@ function createSearchableText(text: string): SearchableText {
   return { text, tokens, terms: getWordTerms(tokens) };
 }
 
-/** True when `word` is initials, keypad digits or a run of spellings of the name, as tags are. */
-function isNameTag(word: string, tokens: readonly NameToken[]): boolean {
-  const tag = word.toLowerCase();
-  const initials = tokens.map((token) => token.spelling.charAt(0)).join('');
-  const spellings = tokens.map((token) => token.spelling);
-  if (/^\d+$/.test(tag)) {
-    return (
-      tag === mapLettersToKeys(initials) || mapLettersToKeys(spellings.join('')).startsWith(tag)
-    );
-  }
-  return tag === initials || spellings.some((_, index) => isSpellingRun(tag, spellings, index));
-}
-
-function isSpellingRun(tag: string, spellings: readonly string[], index: number): boolean {
-  const spelling = spellings[index];
-  if (spelling === undefined || !tag.startsWith(spelling)) return false;
-  return tag === spelling || isSpellingRun(tag.slice(spelling.length), spellings, index + 1);
-}
-
+/** The words of `nickname` that are not tags that the app would generate from `tokens`. */
 function getOwnNickname(nickname: string | null, tokens: readonly NameToken[]): string {
   if (!nickname) return '';
-  return nickname
-    .split(/\s+/)
-    .filter((word) => word !== '' && !isNameTag(word, tokens))
-    .join(' ');
+  let words = nickname.split(' ').filter((word) => word !== '');
+  for (const component of GENERATED_COMPONENTS) {
+    if (words.length === 0) break;
+    for (const tag of generateComponentTags(tokens, component)) {
+      const lowerCaseTag = tag.toLowerCase();
+      words = words.filter((word) => word.toLowerCase() !== lowerCaseTag);
+    }
+  }
+  return words.join(' ');
 }
 
 function getCompany(company: string, cache: CompanyCache): SearchableText {
