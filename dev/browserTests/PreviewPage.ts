@@ -28,8 +28,9 @@ export class PreviewPage {
     this.t = t;
   }
 
-  async open(options: PreviewOptions = {}): Promise<void> {
-    await this.page.goto(`/?${new URLSearchParams({ ...options })}`);
+  async open({ platform, ...options }: PreviewOptions = {}): Promise<void> {
+    // Expo's server takes a `platform` parameter for itself, so the preview's is named `os`.
+    await this.page.goto(`/?${new URLSearchParams({ ...options, os: platform ?? 'ios' })}`);
     await this.waitForFirstScreen();
   }
 

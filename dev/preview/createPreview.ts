@@ -30,7 +30,7 @@ export async function createPreview(parameters: URLSearchParams): Promise<Previe
 
   const device = new SimulatedDevice();
   device.locale = readBrowserLocale();
-  device.platform = parameters.get('platform') === 'android' ? 'android' : 'ios';
+  device.platform = parameters.get('os') === 'android' ? 'android' : 'ios';
   if (parameters.get('camera') === 'denied') device.cameraPermission = 'denied';
   if (parameters.get('library') === 'denied') device.libraryPermission = 'denied';
   addressBook.prefersNicknames = device.platform === 'ios';
