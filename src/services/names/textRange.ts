@@ -11,7 +11,8 @@ export interface MarkedText {
 }
 
 /** Joins the ranges that touch or overlap. */
-export function createMarkedText(text: string, ranges: readonly TextRange[] = []): MarkedText {
+export function createMarkedText(text: string, ranges: TextRange[] = []): MarkedText {
+  if (ranges.length < 2) return { text, ranges };
   const mergedRanges: TextRange[] = [];
   for (const { start, end } of [...ranges].sort((left, right) => left.start - right.start)) {
     const previous = mergedRanges[mergedRanges.length - 1];

@@ -7,9 +7,9 @@ const CHARACTER_WITH_MARKS = /.\p{M}*/gu;
 
 /** The characters of `text` that produce the span's letters: "æ" for "ae", and no apostrophe. */
 export function getSourceRange(text: string, { token, reading, start, end }: TokenSpan): TextRange {
-  const word = text.slice(token.start, token.end);
   if (token.isHan) return { start: token.start, end: token.end };
-  if (word.length === reading.length && /^\w+$/.test(word)) {
+  const word = text.slice(token.start, token.end);
+  if (word.toLowerCase() === reading) {
     return { start: token.start + start, end: token.start + end };
   }
   // A phonetic field replaced the transliteration, so no letter maps to one character.

@@ -70,7 +70,7 @@ function addSequence(terms: TokenTerms, sequence: readonly string[]): void {
   }
   terms.initials = addTerm(terms.initials, initials);
   terms.wholeSpelling = addTerm(terms.wholeSpelling, spelling);
-  terms.tokenLines += ' ' + sequence.join(' ') + '\n';
+  if (sequence.length > 1) terms.tokenLines += ' ' + sequence.join(' ') + '\n';
 }
 
 function createEmptyTerms(): TokenTerms {
