@@ -4,17 +4,29 @@ import { AddressBookError } from '../../src/services/platform/addressBook';
 import { createPerson } from '../support/createPerson';
 import { createTaggingFixture, LETTERS } from '../support/createTaggingFixture';
 import { createTestEnvironment } from '../support/createTestEnvironment';
-import { launchApp, openManageEntry, pressControl, renderApp } from '../support/renderApp';
+import {
+  flushUpdates,
+  launchApp,
+  openManageEntry,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import {
   createCard,
   createPickedFile,
   TWO_VALID_CARDS_AND_ONE_MALFORMED,
 } from '../support/vcardFixtures';
 
+/** A newly mounted FlashList renders once more on the next frame. */
+async function pressAndShowList(name) {
+  await pressControl(name);
+  await flushUpdates();
+}
+
 async function chooseFile({ device }, text) {
   device.fileToPick = createPickedFile(text);
   await openManageEntry('Import & Export');
-  await pressControl('Choose a file');
+  await pressAndShowList('Choose a file');
 }
 
 async function openExportOfAllContacts() {
@@ -26,7 +38,7 @@ test('acceptance check 10: two valid cards are added and the malformed one is sk
   const environment = await renderApp();
   await chooseFile(environment, TWO_VALID_CARDS_AND_ONE_MALFORMED);
 
-  await pressControl('Import 2 contacts');
+  await pressAndShowList('Import 2 contacts');
 
   expect(await screen.findByLabelText('Added: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Skipped: 1')).toBeOnTheScreen();

@@ -145,6 +145,12 @@ describe('runImport', () => {
     expect([...(await dependencies.addressBook.readPhoto('ada'))]).toEqual([1, 2, 3]);
   });
 
+  test('counts an existing contact that joins a group as updated, not added', async () => {
+    const dependencies = await createDependencies([createAda()]);
+    const result = await importText(dependencies, createCard(...ADA_LINES, 'CATEGORIES:Family'));
+    expect(result).toMatchObject({ addedCount: 0, updatedCount: 1 });
+  });
+
   test('never replaces an existing photo', async () => {
     const dependencies = await createDependencies([createAda()]);
     await dependencies.addressBook.setPhoto('ada', Uint8Array.of(9));
@@ -168,6 +174,7 @@ describe('runImport', () => {
     expect(await importText(dependencies, ADA + GRACE)).toEqual({
       status: 'completed',
       addedCount: 1,
+      updatedCount: 0,
       failedCount: 1,
       problems: [{ position: 1, name: 'Ada Byron', reason: 'writeRefused' }],
     });

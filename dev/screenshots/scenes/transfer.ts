@@ -31,6 +31,10 @@ test('import', async ({ app, page, capture }) => {
   await chooseFile(app, { name: 'contacts.csv', content: 'name,phone' });
   await capture('transfer-import-no-cards');
 
+  await chooseFile(app, { name: 'Everyone.vcf', content: createNumberedCards(50_001) });
+  await expect(app.getText(app.t('transfer.failures.cardCount.title'))).toBeVisible();
+  await capture('transfer-import-too-many');
+
   await chooseFile(app, OLD_PHONE_FILE);
   await capture('transfer-import-preview');
   await app.getText(OLD_PHONE_FILE.name).hover();
@@ -76,4 +80,17 @@ test('export', async ({ app, capture }) => {
   await exportContacts(app, 4);
   await expect(app.getSheet()).toBeHidden();
   await capture('transfer-export-done');
+});
+
+test('incomplete export', async ({ app, page, capture }) => {
+  await openImportExport(app);
+  await app.getRow('Clients').click();
+  await page.evaluate(() => {
+    const { addressBook } = window.preview;
+    const readContact = addressBook.readContact.bind(addressBook);
+    addressBook.readContact = async (id) => (id === 'zack' ? null : readContact(id));
+  });
+
+  await app.pressButton(app.t('transfer.exporting.start', { count: 4 }));
+  await capture('transfer-export-incomplete');
 });

@@ -38,6 +38,12 @@ export function ImportSummary({ fileName, plan, result }: ImportSummaryProps): R
         <Banner tone="warning" icon="lock-outline" message={t('transfer.summary.accessLost')} />
       )}
       {!isCompleted && <Banner message={t('transfer.summary.resume')} />}
+      {result.updatedCount > 0 && (
+        <Banner
+          icon="account-edit-outline"
+          message={t('transfer.summary.updated', { count: result.updatedCount })}
+        />
+      )}
     </ImportList>
   );
 }

@@ -67,9 +67,9 @@ export const transfer = {
     limitedAccess:
       'Ninekey can see only some of your contacts, so it may add someone you already have.',
     namesakes: {
-      one: '1 contact has the same name as someone you have, but other details. It is added separately, and you can merge the two in Duplicates.',
+      one: '1 contact has a name you already have, with new details. It is added separately, so you can merge it later.',
       other:
-        '%{count} contacts have the same name as someone you have, but other details. They are added separately, and you can merge them in Duplicates.',
+        '%{count} contacts have names you already have, with new details. They are added separately, so you can merge them later.',
     },
     supplements: {
       one: '1 contact you already have gets a missing photo or group from this file.',
@@ -85,6 +85,10 @@ export const transfer = {
     completed: 'Import finished',
     stopped: 'Import stopped',
     resume: 'Import the same file again to add the rest. No one will be added twice.',
+    updated: {
+      one: '1 contact you already had got a missing photo or group.',
+      other: '%{count} contacts you already had got a missing photo or group.',
+    },
     accessLost: 'The import stopped because Ninekey lost access to your contacts.',
     reviewDuplicates: 'Review duplicates',
   },
@@ -130,8 +134,8 @@ export const transfer = {
   exporting: {
     format: 'One vCard (.vcf) file, with photos and groups',
     includeTags: 'Include search tags',
-    tagsIncluded: 'Nicknames are exported exactly as they are.',
-    tagsOmitted: 'Nicknames keep only your own words. Your contacts don’t change.',
+    tagsIncluded: 'Nicknames keep their tags.',
+    tagsOmitted: 'The file has only your own words.',
     lostNotes: 'This version of Ninekey can’t read notes, so the file will not include them.',
     footnote:
       'The file holds the details that Ninekey shows. It is not encrypted, so share it only with people you trust.',

@@ -25,6 +25,8 @@ export interface WriteProblem {
 export interface ImportResult {
   status: 'completed' | 'cancelled' | 'permissionDenied';
   addedCount: number;
+  /** Existing contacts that gained a photo or a group. */
+  updatedCount: number;
   /** Additions that the address book refused. */
   failedCount: number;
   problems: WriteProblem[];
@@ -39,7 +41,13 @@ export async function runImport(
   plan: ImportPlan,
   jobControl: JobControl,
 ): Promise<ImportResult> {
-  const result: ImportResult = { status: 'completed', addedCount: 0, failedCount: 0, problems: [] };
+  const result: ImportResult = {
+    status: 'completed',
+    addedCount: 0,
+    updatedCount: 0,
+    failedCount: 0,
+    problems: [],
+  };
   const memberships: Membership[] = [];
   const items: (Addition | Supplement)[] = [...plan.additions, ...plan.supplements];
 
@@ -74,6 +82,8 @@ export async function runImport(
     memberships.push({ contactId, groupNames: item.groupNames });
     if (item.photoBase64 && !(await savePhoto(addressBook, contactId, item.photoBase64))) {
       recordProblem(item, 'photoNotSaved');
+    } else if (!isAddition) {
+      result.updatedCount += 1;
     }
   }
 
