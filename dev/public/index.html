@@ -11,10 +11,11 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
       }
       #root {
         display: flex;
+        min-height: 0;
       }
       * {
         scrollbar-width: none !important;

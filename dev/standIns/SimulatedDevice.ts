@@ -35,6 +35,11 @@ export class SimulatedDevice {
   wakeLockCount = 0;
 
   readonly foregroundListeners = new Set<() => void>();
+  readonly backButtonListeners = new Set<() => void>();
+
+  pressBackButton(): void {
+    [...this.backButtonListeners].at(-1)?.();
+  }
 
   returnToForeground(): void {
     for (const listener of this.foregroundListeners) listener();

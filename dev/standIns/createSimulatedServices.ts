@@ -21,6 +21,10 @@ export function createSimulatedServices(device: SimulatedDevice): SimulatedServi
         device.foregroundListeners.add(listener);
         return () => device.foregroundListeners.delete(listener);
       },
+      interceptBackButton(listener) {
+        device.backButtonListeners.add(listener);
+        return () => device.backButtonListeners.delete(listener);
+      },
       async requestReview() {
         device.reviewRequestCount += 1;
         return true;

@@ -19,6 +19,7 @@ import { ContactList } from '../shared/contactList/ContactList';
 import { useContactMatches } from '../shared/contactList/useContactMatches';
 import { ContactsGate } from '../shared/ContactsGate';
 import { LimitedAccessBanner } from '../shared/LimitedAccessBanner';
+import { useBackButton } from '../shared/useBackButton';
 import { GroupChips } from './GroupChips';
 import { SelectionActions } from './SelectionActions';
 import { useContactSelection } from './useContactSelection';
@@ -32,6 +33,7 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
   const group = useGroup(groupId);
   const matches = useContactMatches(query, group?.memberIds);
   const selection = useContactSelection(matches);
+  useBackButton(selection.isActive, selection.finish);
 
   const openDetails = useCallback(
     ({ id }: ContactSummary) => navigation.navigate('ContactDetails', { contactId: id }),

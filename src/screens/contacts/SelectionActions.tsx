@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useTranslation } from '../../components/TranslationContext';
 import { GroupMembershipSheet } from '../groups/GroupMembershipSheet';
+import { useDeleteContacts } from '../shared/useDeleteContacts';
 import { useRunAction } from '../shared/useRunAction';
 
 interface SelectionActionsProps {
@@ -16,7 +17,7 @@ export function SelectionActions({ contactIds, onFinish }: SelectionActionsProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useRunAction();
-  const deleteContacts = async (_: string[]): Promise<boolean> => false;
+  const deleteContacts = useDeleteContacts();
   const [isChoosingGroups, setIsChoosingGroups] = useState(false);
   const buttonProps = {
     isCompact: true,

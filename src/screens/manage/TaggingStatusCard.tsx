@@ -10,13 +10,17 @@ import { useAppStore } from '../../stores/StoresContext';
 
 export function TaggingStatusCard({ onStart }: { onStart: () => void }): ReactElement {
   const { t } = useTranslation();
-  const pendingCount = useAppStore('contacts', (state) => state.contacts.length);
-  const taggedCount = 0;
-  const totalCount = pendingCount + taggedCount;
+  const {
+    pendingCount,
+    taggedCount,
+    failedCount,
+    taggableCount: totalCount,
+  } = useAppStore('tagging', (state) => state);
   const progressText = t('manage.taggedProgress', { tagged: taggedCount, total: totalCount });
 
   function getTitle(): string {
     if (pendingCount > 0) return t('manage.pendingTitle', { count: pendingCount });
+    if (failedCount > 0) return t('manage.failedTitle', { count: failedCount });
     return t(totalCount > 0 ? 'manage.allTaggedTitle' : 'manage.nothingToTagTitle');
   }
 
@@ -40,6 +44,9 @@ export function TaggingStatusCard({ onStart }: { onStart: () => void }): ReactEl
       )}
       {pendingCount > 0 && (
         <Button label={t('manage.tagPending', { count: pendingCount })} onPress={onStart} />
+      )}
+      {pendingCount === 0 && failedCount > 0 && (
+        <Button label={t('common.retry')} onPress={onStart} />
       )}
     </Card>
   );

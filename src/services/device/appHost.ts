@@ -2,7 +2,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import * as StoreReview from 'expo-store-review';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import type { AppHost } from '../platform/system';
 
@@ -30,6 +30,14 @@ export const appHost: AppHost = {
         wasInBackground = false;
         listener();
       }
+    });
+    return () => subscription.remove();
+  },
+
+  interceptBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
     });
     return () => subscription.remove();
   },

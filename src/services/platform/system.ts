@@ -34,6 +34,8 @@ export interface AppHost {
   hideSplashScreen(): void;
   /** Fires when the app returns from the background. Returns `unsubscribe`. */
   subscribeToForeground(listener: () => void): () => void;
+  /** Calls `listener` in place of the back button's default action. Returns `unsubscribe`. */
+  interceptBackButton(listener: () => void): () => void;
   /** Resolves to false, and never rejects, when the store's rating prompt is unavailable. */
   requestReview(): Promise<boolean>;
 }

@@ -1,6 +1,10 @@
 export const manage = {
   searchTags: 'Search tags',
   pendingTitle: { one: '1 contact to tag', other: '%{count} contacts to tag' },
+  failedTitle: {
+    one: '1 contact couldn’t be tagged',
+    other: '%{count} contacts couldn’t be tagged',
+  },
   allTaggedTitle: 'Everyone is tagged',
   nothingToTagTitle: 'No contacts to tag',
   taggedProgress: '%{tagged} of %{total} tagged',

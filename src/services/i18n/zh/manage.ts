@@ -1,6 +1,7 @@
 export const manage = {
   searchTags: '搜索标签',
   pendingTitle: { other: '%{count} 位联系人待写入' },
+  failedTitle: { other: '%{count} 位联系人写入失败' },
   allTaggedTitle: '已全部写入标签',
   nothingToTagTitle: '没有待写入的联系人',
   taggedProgress: '已写入 %{tagged} / %{total}',
