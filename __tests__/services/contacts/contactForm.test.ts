@@ -1,6 +1,7 @@
 import { createContact } from '../../../src/services/contacts/contact';
 import {
   contactFormSchema,
+  createInitialValues,
   toContactFormValues,
   toEditedContact,
 } from '../../../src/services/contacts/contactForm';
@@ -100,4 +101,14 @@ test('blank rows are dropped', () => {
 
 test('a cleared nickname becomes null', () => {
   expect(editContact(createCompleteContact(), { nickname: ' ' }).nickname).toBeNull();
+});
+
+test.each([
+  ['a new number', '415 555 0100', 3],
+  ['a number that the contact has in another format', '+14155550142', 2],
+  ['no number', undefined, 2],
+])('opening the editor with %s gives the right phone rows', (_, phoneNumber, expectedCount) => {
+  expect(createInitialValues(createCompleteContact(), phoneNumber, 'US').phones).toHaveLength(
+    expectedCount,
+  );
 });
