@@ -9,7 +9,6 @@ import {
   openDuplicatesWith,
   openLatestMerge,
   openReview,
-  startMergeAll,
 } from '../../browserTests/duplicatesSteps';
 import { test } from '../sceneTest';
 
@@ -44,11 +43,10 @@ test('list and merge all', async ({ app, capture }) => {
 
   await app.getRow(app.t('duplicates.mergeAll.confirm')).click();
   await capture('duplicates-merge-all-confirm');
-  await app.pressButton(app.t('common.cancel'));
 
   await app.page.evaluate(() => window.preview.addressBook.readOnlyIds.add('ben'));
   await delayDeletes(app, 1500);
-  await startMergeAll(app);
+  await app.pressButton(app.t('duplicates.mergeAll.confirm'));
   await capture('duplicates-merge-all-progress');
   await app.pressButton(app.t('common.cancel'));
   await expect(app.getText(app.t('duplicates.mergeAll.stoppedTitle'))).toBeVisible();
@@ -93,9 +91,19 @@ test('details', async ({ app, capture }) => {
   await openLatestMerge(app, '王涛');
   await capture('merge-details');
   await app.getText(app.t('duplicates.result.conflictsFootnote')).scrollIntoViewIfNeeded();
-  await capture('merge-details-members');
+  await capture('merge-details-conflicts');
 
   await app.pressButton(app.t('duplicates.details.undo'));
-  await app.getText(app.t('duplicates.details.result')).scrollIntoViewIfNeeded();
+  await app.getText(app.t('duplicates.details.status.undone')).scrollIntoViewIfNeeded();
   await capture('merge-details-undone');
+});
+
+test('details of an unfinished merge', async ({ app, capture }) => {
+  await openDuplicates(app);
+  await app.page.evaluate(() => window.preview.addressBook.readOnlyIds.add('benDuplicate'));
+  await mergeGroup(app, 'Ben Okafor');
+  await expect(app.getText(app.t('errors.writeRefused'))).toBeVisible();
+  await app.relaunch();
+  await openLatestMerge(app, 'Ben Okafor');
+  await capture('merge-details-unfinished');
 });

@@ -7,7 +7,6 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useTranslation } from '../../components/TranslationContext';
-import { getContactTitle } from '../../services/names/displayName';
 import { useAppStore } from '../../stores/StoresContext';
 import { describeMember } from './describeMember';
 import { MemberRow } from './MemberRow';
@@ -55,19 +54,22 @@ export function MemberPicker({ draft, footnote }: MemberPickerProps): ReactEleme
           message={t('duplicates.review.keptMessage')}
           onClose={() => setIsChoosingKept(false)}
         >
-          {contacts.map((contact) => (
-            <ChoiceRow
-              key={contact.id}
-              role="radio"
-              title={getContactTitle(contact) || t('common.noName')}
-              subtitle={describeMember(contact, defaultRegion).join('\n')}
-              isChecked={contact === draft.kept.contact}
-              onPress={() => {
-                setIsChoosingKept(false);
-                draft.setKeptId(contact.id);
-              }}
-            />
-          ))}
+          {contacts.map((contact) => {
+            const { title, details } = describeMember(contact, defaultRegion, t);
+            return (
+              <ChoiceRow
+                key={contact.id}
+                role="radio"
+                title={title}
+                subtitle={details.join('\n')}
+                isChecked={contact === draft.kept.contact}
+                onPress={() => {
+                  setIsChoosingKept(false);
+                  draft.setKeptId(contact.id);
+                }}
+              />
+            );
+          })}
         </Sheet>
       )}
     </Section>

@@ -20,17 +20,19 @@ interface MemberRowProps {
 export function MemberRow({ contact, isKept, ...rowProps }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const defaultRegion = useAppStore('contacts', (state) => state.defaultRegion);
-  const [firstLine = '', ...otherLines] = describeMember(contact, defaultRegion);
+  const { title, details } = describeMember(contact, defaultRegion, t);
+  const [firstDetail = '', ...otherDetails] = details;
   return (
     <ContactRow
       {...rowProps}
       contact={contact}
-      subtitle={firstLine}
+      title={title}
+      subtitle={firstDetail}
       trailing={isKept && <Badge label={t('duplicates.keep')} />}
     >
-      {otherLines.length > 0 && (
+      {otherDetails.length > 0 && (
         <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
-          {otherLines.join(' · ')}
+          {otherDetails.join(' · ')}
         </AppText>
       )}
     </ContactRow>

@@ -103,12 +103,6 @@ function DetailsContent({ details }: { details: MergeDetails }): ReactElement {
       {!isIrreversible && status === 'incomplete' && (
         <Banner tone="warning" message={t('duplicates.details.incomplete')} />
       )}
-      <MergeResult
-        title={t('duplicates.details.result')}
-        before={details.before}
-        after={details.after}
-        isPhotoAdded={details.photoChecksum !== null}
-      />
       <Section title={t('duplicates.details.members')}>
         <RowCard>
           {members.map(({ id, contactName, location }) => (
@@ -121,6 +115,12 @@ function DetailsContent({ details }: { details: MergeDetails }): ReactElement {
           ))}
         </RowCard>
       </Section>
+      <MergeResult
+        title={t('duplicates.details.result')}
+        before={details.before}
+        after={details.after}
+        isPhotoAdded={details.photoChecksum !== null}
+      />
       {members.some(({ location }) => location.kind === 'recycleBin') && (
         <ConflictList conflicts={details.conflicts} />
       )}

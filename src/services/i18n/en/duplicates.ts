@@ -23,6 +23,7 @@ export const duplicates = {
     previouslyDismissed: 'You said earlier that some of these are not the same person.',
   },
   keep: 'Keep',
+  numberCount: '%{count} numbers',
   moreContacts: { one: 'and 1 more contact', other: 'and %{count} more contacts' },
   notTheSame: 'Not the same',
   reviewMerge: 'Review merge',
@@ -71,7 +72,7 @@ export const duplicates = {
     members: 'Contacts to merge',
     truncated: 'These are the first %{shown} of %{total}. Merge them, then come back for the rest.',
     changeKept: 'Keep a different contact',
-    keptTitle: 'Which contact do you want to keep?',
+    keptTitle: 'Contact to keep',
     keptMessage: 'Where two values conflict, this contact’s value stays.',
     result: 'After merging',
     binCount: {
@@ -108,13 +109,13 @@ export const duplicates = {
     incomplete:
       'This merge stopped partway, and no details were lost. Undo it, or merge again in Duplicates.',
     irreversible: 'This merge can’t be undone, because one of its contacts is no longer available.',
-    members: 'Merged into the kept contact',
+    members: 'Other contacts in this merge',
     location: {
       recycleBin: 'In the Recycle Bin',
       addressBook: 'In your contacts',
       missing: 'No longer available',
     },
-    result: 'Result of the merge',
+    result: 'Kept contact after the merge',
     undo: 'Undo merge',
     undoHint: 'Edits made since the merge stay.',
   },

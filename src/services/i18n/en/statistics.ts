@@ -2,7 +2,7 @@ export const statistics = {
   loading: 'Counting your contacts…',
   failedTitle: 'The count didn’t finish',
   emptyTitle: 'Nothing to count yet',
-  emptyMessage: 'Add contacts to see where they live and work.',
+  emptyMessage: 'Add some contacts to see their top locations and companies.',
   addContact: 'Add a contact',
   total: 'Total contacts',
   withPhone: 'With phone',

@@ -20,6 +20,7 @@ export const duplicates = {
     previouslyDismissed: '你之前标记过其中有人不是同一个人。',
   },
   keep: '保留',
+  numberCount: '%{count} 个号码',
   moreContacts: { other: '还有 %{count} 位联系人' },
   notTheSame: '不是同一人',
   reviewMerge: '预览合并',
