@@ -94,7 +94,7 @@ test('details', async ({ app, capture }) => {
   await capture('merge-details-conflicts');
 
   await app.pressButton(app.t('duplicates.details.undo'));
-  await app.getText(app.t('duplicates.details.status.undone')).scrollIntoViewIfNeeded();
+  await app.getText(app.t('duplicates.details.status.undone')).first().scrollIntoViewIfNeeded();
   await capture('merge-details-undone');
 });
 

@@ -119,5 +119,5 @@ const styles = StyleSheet.create({
   evidence: { maxWidth: '100%' },
   hiddenCount: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, padding: 12, paddingTop: 4 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: 6 },
 });
