@@ -55,6 +55,10 @@ describe('Chinese surnames', () => {
     [{ familyName: '尉', givenName: '迟恭' }, 'yu chi gong'],
     [{ givenName: '小单' }, 'xiao shan'],
     [{ familyName: '阿', givenName: '區' }, 'a ou'],
+    [{ givenName: '快递小单' }, 'kuai di xiao shan'],
+    [{ givenName: '客户曾总' }, 'ke hu zeng zong'],
+    [{ givenName: '單' }, 'shan'],
+    [{ givenName: '单', middleName: '伟' }, 'shan wei'],
     [{ givenName: 'Kevin 解' }, 'kevin xie'],
     [{ familyName: '朴', givenName: 'Mina' }, 'piao mina'],
   ])('reads the surname of %j', (fields, expected) => {
@@ -64,6 +68,8 @@ describe('Chinese surnames', () => {
   it.each([
     [{ familyName: '李', givenName: '小乐' }, 'li xiao le'],
     [{ familyName: 'Chen', givenName: '乐' }, 'chen le'],
+    [{ givenName: '欧阳小乐' }, 'ou yang xiao le'],
+    [{ givenName: '乐' }, 'le'],
     [{ givenName: '乐乐' }, 'le le'],
     [{ givenName: '王解放' }, 'wang jie fang'],
   ])('keeps the ordinary reading for the given name of %j', (fields, expected) => {

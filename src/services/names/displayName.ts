@@ -37,12 +37,12 @@ export function layOutName(contact: NameFields): NameLayout {
 
   if (isGivenEastAsian || isFamilyEastAsian) {
     // Android stores the second character of a three-character name as the middle name.
-    const isMiddleEastAsian = middle !== '' && hasEastAsianScript(middle);
+    const isMiddleEastAsian = middle !== '' && family !== '' && hasEastAsianScript(middle);
     appendSegment(layout, 'family', family, false);
     if (isMiddleEastAsian) appendSegment(layout, 'middle', middle, !isFamilyEastAsian);
     const isJoined = isGivenEastAsian && (isFamilyEastAsian || isMiddleEastAsian);
     appendSegment(layout, 'given', given, !isJoined);
-    if (!isMiddleEastAsian) appendSegment(layout, 'middle', middle, true);
+    if (!isMiddleEastAsian) appendSegment(layout, 'middle', middle, !hasEastAsianScript(middle));
   } else {
     appendSegment(layout, 'given', given, true);
     appendSegment(layout, 'middle', middle, true);

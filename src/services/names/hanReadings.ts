@@ -15,6 +15,7 @@ const CORRECTED_READINGS: Record<string, string[]> = {
   曽: ['zeng', 'ceng'],
   車: ['che', 'ju'],
   繆: ['miao', 'miu', 'mou', 'liao'],
+  缪: ['miao', 'miu', 'mou', 'liao'],
   樸: ['pu', 'piao'],
   種: ['zhong', 'chong'],
   靚: ['liang', 'jing'],

@@ -36,6 +36,8 @@ const SURNAME_READINGS = new Map<string, string>(
     贲: 'ben',
     啜: 'chuai',
     洗: 'xian',
+    郇: 'xun',
+    藏: 'zang',
     万俟: 'mo qi',
     尉迟: 'yu chi',
     长孙: 'zhang sun',
@@ -54,6 +56,9 @@ const COMPOUND_SURNAMES = new Set(
   ).split(' '),
 );
 
+/** Alone in the given name field, these are still surnames. Any other character is a given name. */
+const UNAMBIGUOUS_SURNAMES = '曾单解仇区朴查盖缪翟覃';
+
 /** Forms of address that precede a surname, as in 老王. */
 const FAMILIAR_PREFIXES = '老小阿';
 
@@ -61,22 +66,39 @@ function getSimplifiedText(displayName: string, token: NameToken | undefined): s
   return token?.isHan ? toSimplified(displayName.slice(token.start, token.end)) : '';
 }
 
+function hasFamiliarPrefix(
+  displayName: string,
+  tokens: readonly NameToken[],
+  index: number,
+): boolean {
+  const prefix = tokens[index];
+  if (!prefix || !tokens[index + 1]?.isHan) return false;
+  return FAMILIAR_PREFIXES.includes(displayName.charAt(prefix.start));
+}
+
+/** True for a description followed by a form of address, as in 快递小单, but not for 欧阳小乐. */
+function endsWithFormOfAddress(displayName: string, tokens: readonly NameToken[]): boolean {
+  return (
+    tokens.length >= 4 &&
+    tokens.every((token) => token.part === tokens[0]?.part) &&
+    hasFamiliarPrefix(displayName, tokens, tokens.length - 2) &&
+    !COMPOUND_SURNAMES.has(toSimplified(displayName.slice(0, 2)))
+  );
+}
+
 /** The index of the surname's first token, or -1 when the name has no Chinese surname. */
 function findSurnameIndex(displayName: string, tokens: readonly NameToken[]): number {
-  const index = tokens.findIndex((token) => token.isHan);
-  const first = tokens[index];
-  if (!first) return -1;
-  const second = tokens[index + 1];
-  const hasPrefix = second?.isHan && FAMILIAR_PREFIXES.includes(displayName.charAt(first.start));
-  if (first.part === 'family') return hasPrefix ? index + 1 : index;
-
+  if (endsWithFormOfAddress(displayName, tokens)) return tokens.length - 1;
+  const firstHanIndex = tokens.findIndex((token) => token.isHan);
+  const index = firstHanIndex + (hasFamiliarPrefix(displayName, tokens, firstHanIndex) ? 1 : 0);
+  if (tokens[firstHanIndex]?.part === 'family') return index;
   // The surname is already in the family field, in another script.
   if (tokens[0]?.part === 'family') return -1;
-  // A lone character, or a doubled one as in 乐乐 and 小乐乐, is a given name.
-  const surnameIndex = hasPrefix ? index + 1 : index;
-  const character = getSimplifiedText(displayName, tokens[surnameIndex]);
-  const isDoubled = character === getSimplifiedText(displayName, tokens[surnameIndex + 1]);
-  return tokens.length === 1 || isDoubled ? -1 : surnameIndex;
+
+  const character = getSimplifiedText(displayName, tokens[index]);
+  if (tokens.length === 1) return UNAMBIGUOUS_SURNAMES.includes(character) ? 0 : -1;
+  // A doubled character, as in 乐乐 and 小乐乐, is a given name.
+  return character === getSimplifiedText(displayName, tokens[index + 1]) ? -1 : index;
 }
 
 /**

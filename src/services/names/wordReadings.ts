@@ -5,7 +5,10 @@ import { toSimplified } from './simplifiedForms';
 import { transliterate } from './transliterate';
 
 /** 行 reads "hang" in the names of banks and shops, most of which pinyin-pro lacks. */
-const SHOP_SUFFIX = /[招农中交分支总商洋车琴表茶酒米药金当卖]行(?![政为动程星者健])/g;
+const SHOP_SUFFIX = /[招农中交分支总商洋车琴表茶酒器米药金当卖]行(?![政为动程星者健])/g;
+
+/** In an address book these are names wherever they stand, never the adverb "ceng" or "miu". */
+const SURNAME_ONLY_CHARACTERS = '曾曽缪繆';
 
 /** pinyin-pro's own tone removal takes as long as its lookup, and most syllables do not need it. */
 function removeTone(syllable: string): string {
@@ -33,7 +36,8 @@ export function applyWordReadings(text: string, tokens: readonly NameToken[]): v
 
   const readings = getWordReadings(text.slice(first.start, last.end));
   tokens.forEach((token, index) => {
-    if (token.readings.length === 1) return;
+    if (token.readings.length === 1 || SURNAME_ONLY_CHARACTERS.includes(text.charAt(token.start)))
+      return;
     const reading = removeTone(readings[index] ?? '');
     if (token.readings.includes(reading)) setMainReading(token, reading);
   });

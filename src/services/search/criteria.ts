@@ -34,7 +34,8 @@ export interface Criterion {
 
 /** Shorter queries would match inside most names, addresses and country codes. */
 const MIN_SUBSTRING_LENGTH = 3;
-const MAX_PARTIAL_QUERY_LENGTH = 20;
+/** Bounds the backtracking of the partial token pattern on repetitive names. */
+const MAX_PARTIAL_QUERY_LENGTH = 16;
 
 /** The criteria for `text`, which holds only lower-case ASCII letters and digits. */
 export function getSpellingCriteria(text: string, alphabet: Alphabet): Criterion[] {
