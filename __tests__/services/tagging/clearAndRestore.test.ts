@@ -7,6 +7,7 @@ import {
   CLEAR_ALL,
   CLEAR_MATCHED,
   COMBO,
+  createBatchRequest,
   createTaggingFixture,
   DIGITS,
   LETTERS,
@@ -36,6 +37,11 @@ describe('Clear matched', () => {
   it('keeps a word of the user that equals a tag, also when repeated', async () => {
     const fixture = await runOnZack('zack ZT', [COMBO, CLEAR_MATCHED, CLEAR_MATCHED]);
     expect(fixture.getNickname()).toBe('zack ZT');
+  });
+
+  it("keeps the user's words after a batch that had no tags for the contact", async () => {
+    const fixture = await runOnZack('zack', [createBatchRequest(['custom']), CLEAR_MATCHED]);
+    expect(fixture.getNickname()).toBe('zack');
   });
 
   it('removes only case-sensitive rule matches when there is no record', async () => {
@@ -68,6 +74,11 @@ describe('restore', () => {
   ])('returns the original after %s', async (_description, requests) => {
     const fixture = await runOnZack('Zack', [...requests, RESTORE]);
     expect(fixture.getNickname()).toBe('Zack');
+  });
+
+  it('returns a word of the user that Clear matched removed without a record', async () => {
+    const fixture = await runOnZack('uncle zack', [CLEAR_MATCHED, RESTORE]);
+    expect(fixture.getNickname()).toBe('uncle zack');
   });
 
   it('returns a missing nickname as null', async () => {

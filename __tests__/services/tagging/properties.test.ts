@@ -38,11 +38,6 @@ const batchArbitrary = fc
   .map(createBatchRequest);
 const batchesArbitrary = fc.array(batchArbitrary, { minLength: 1, maxLength: 3 });
 
-/** Starts with a tag, so that the app has a record. Without one, Clear matched goes by the rules. */
-const firstBatchArbitrary = batchArbitrary.map(({ ruleSet }) =>
-  createBatchRequest(['initials', ...ruleSet.components]),
-);
-
 async function runRequests(contact, requests) {
   const fixture = await createTaggingFixture([contact]);
   for (const request of requests) await fixture.runRequest(request);
@@ -97,7 +92,7 @@ describe('for random names and nicknames', () => {
 
     await assertProperty(
       contactArbitrary,
-      firstBatchArbitrary,
+      batchArbitrary,
       stepsArbitrary,
       async (contact, firstBatch, steps) => {
         const fixture = await createTaggingFixture([contact]);

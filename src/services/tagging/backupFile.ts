@@ -23,7 +23,7 @@ const recordSchema = z.object({
     appliedTags: tagListSchema,
     customTags: tagListSchema,
     nameKey: z.string(),
-    wasCleared: z.boolean(),
+    textAfterClear: z.string().nullable(),
   }),
 });
 

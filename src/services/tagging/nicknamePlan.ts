@@ -18,6 +18,8 @@ export interface WritePlan extends NicknameRecord {
 export interface SkipPlan {
   action: 'skip';
   reason: SkipReason;
+  /** Without it, the previous state stays. */
+  state?: TagState;
 }
 
 export type NicknamePlan = WritePlan | SkipPlan;

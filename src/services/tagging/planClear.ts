@@ -2,7 +2,7 @@ import type { TokenizedName } from '../names/tokenizeName';
 import type { NicknameRecord, WritePlan } from './nicknamePlan';
 import { removeTags } from './nicknameText';
 import type { RuleComponent } from './ruleSet';
-import { toUntaggedState } from './tagState';
+import { EMPTY_TAG_STATE, toUntaggedState } from './tagState';
 import { listTagSuggestions } from './tagSuggestions';
 
 /**
@@ -17,12 +17,15 @@ export function planClearMatched(
   const tags = current.state?.appliedTags ?? listMatchingTags(name, components);
   const nickname = removeTags(current.nickname, tags);
   if (nickname === current.nickname) return { action: 'write', ...current };
-  return { action: 'write', nickname, state: toUntaggedState(current.state) };
+  const state = current.state
+    ? toUntaggedState(current.state)
+    : { ...EMPTY_TAG_STATE, textAfterClear: nickname ?? '' };
+  return { action: 'write', nickname, state };
 }
 
 export function planClearAll(current: NicknameRecord): WritePlan {
   if (current.nickname === null) return { action: 'write', ...current };
-  const state = { ...toUntaggedState(current.state), wasCleared: true };
+  const state = { ...toUntaggedState(current.state), textAfterClear: '' };
   return { action: 'write', nickname: null, state };
 }
 

@@ -15,6 +15,6 @@ export function planEdit(current: NicknameRecord, nickname: string | null): Writ
   return {
     action: 'write',
     nickname: editedNickname,
-    state: { ...state, status, appliedTags, wasCleared: false },
+    state: { ...state, status, appliedTags, textAfterClear: null },
   };
 }

@@ -12,10 +12,10 @@ export function hasRestoreConflict(
   originalNickname: string | null,
 ): boolean {
   if (nickname === originalNickname) return false;
-  const userNickname = getUserNickname(nickname, state?.appliedTags ?? []);
-  if (userNickname === null && state?.wasCleared) return false;
+  const userText = getUserNickname(nickname, state?.appliedTags ?? []) ?? '';
+  if (userText === state?.textAfterClear) return false;
   // An address book can trim the text that it stores, which is not an edit.
-  return (userNickname ?? '').trim() !== (originalNickname ?? '').trim();
+  return userText.trim() !== (originalNickname ?? '').trim();
 }
 
 export function planRestore(
@@ -30,6 +30,6 @@ export function planRestore(
     nickname: keepsEdit
       ? getUserNickname(current.nickname, current.state?.appliedTags ?? [])
       : originalNickname,
-    state: { ...toUntaggedState(current.state), wasCleared: false },
+    state: { ...toUntaggedState(current.state), textAfterClear: null },
   };
 }

@@ -25,7 +25,8 @@ export function planBatchTags(
     ? state.appliedTags.filter((tag) => !tags.includes(tag) && !state.customTags.includes(tag))
     : [];
   if (tags.length === 0 && staleTags.length === 0) {
-    return { action: 'skip', reason: 'nothingToTag' };
+    // The state records that the app wrote no tags, so Clear matched does not have to guess.
+    return { action: 'skip', reason: 'nothingToTag', state };
   }
   return {
     ...replaceTags(current.nickname, { ...state, status: 'tagged', nameKey }, staleTags, tags),

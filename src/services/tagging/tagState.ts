@@ -11,8 +11,11 @@ export interface TagState {
   customTags: string[];
   /** `getNameKey` of the name that `appliedTags` came from. */
   nameKey: string;
-  /** True after Clear all, so that restore does not mistake the empty nickname for a user's edit. */
-  wasCleared: boolean;
+  /**
+   * The text left by a clear that can remove the user's own words, which is '' after Clear all.
+   * Restore does not mistake it for an edit. Null when no such clear is in effect.
+   */
+  textAfterClear: string | null;
 }
 
 export const EMPTY_TAG_STATE: TagState = {
@@ -20,7 +23,7 @@ export const EMPTY_TAG_STATE: TagState = {
   appliedTags: [],
   customTags: [],
   nameKey: '',
-  wasCleared: false,
+  textAfterClear: null,
 };
 
 export function toUntaggedState(state: TagState | null): TagState {

@@ -59,7 +59,8 @@ export async function writeNickname(
   const unchanged = { ...entry, before: nickname, after: nickname };
   const plan = planNickname({ nickname, state });
   if (plan.action === 'skip') {
-    return commitResult({ ...unchanged, status: 'skipped', reason: plan.reason });
+    const stateAfter = plan.state ?? state;
+    return commitResult({ ...unchanged, status: 'skipped', reason: plan.reason, stateAfter });
   }
 
   const intended: OperationEntry = {
@@ -141,7 +142,7 @@ function markUnverified(entry: OperationEntry, errorCode: ContactErrorCode): Ope
     stateAfter: baseState && {
       ...baseState,
       appliedTags: [...new Set(appliedTags)],
-      wasCleared: baseState.wasCleared || stateAfter?.wasCleared === true,
+      textAfterClear: stateAfter?.textAfterClear ?? baseState.textAfterClear,
     },
   };
 }

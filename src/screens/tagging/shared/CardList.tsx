@@ -32,7 +32,7 @@ export function CardList<Item>({
         </CardSegment>
       )}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={emptyContent}
+      ListEmptyComponent={<View style={styles.empty}>{emptyContent}</View>}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -43,5 +43,6 @@ export function CardList<Item>({
 
 const styles = StyleSheet.create({
   content: { padding: SCREEN_MARGIN, paddingTop: 4 },
+  empty: { paddingTop: 8 },
   header: { gap: 16, paddingBottom: 8 },
 });

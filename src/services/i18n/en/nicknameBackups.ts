@@ -28,7 +28,7 @@ export const nicknameBackups = {
     importedTitle: { one: '1 backup imported', other: '%{count} backups imported' },
     importedMessage: 'No nickname changes until you restore it.',
     existing: 'Already backed up',
-    unmatched: 'No single matching contact',
+    unmatched: 'No match, or more than one',
     failedTitle: 'This file can’t be imported',
     invalid: 'It is not a Ninekey backup file, or it is damaged. Nothing was changed.',
     tooLarge: 'A backup file is at most %{megabytes} MB. Nothing was changed.',

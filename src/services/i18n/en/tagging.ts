@@ -37,7 +37,7 @@ export const tagging = {
     previewTitle: 'Preview · %{mode}',
     chooseContact: 'Choose another contact',
     baselineHint:
-      'For a fair test, pick someone your phone’s dialer does not already find with %{digits}.',
+      'For a fair test, pick someone your phone’s dialer does not already find when you type %{digits}.',
     write: 'Tag this contact',
     checkTitle: 'Open your phone’s own dialer and type',
     question: 'Did it find %{name}?',
