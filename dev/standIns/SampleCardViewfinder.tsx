@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import type { ViewfinderProps } from '../../src/services/platform/images';
 import { CAMERA_CARD_PHOTOS } from '../cardScan/cameraCards';
@@ -29,9 +29,14 @@ export function SampleCardViewfinder({ ref, onReady }: ViewfinderProps): ReactEl
   }));
   useEffect(() => onReady(), [onReady]);
 
-  return <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.liveImage} />;
+  return (
+    <View aria-hidden style={styles.desk}>
+      <Image source={{ uri }} resizeMode="contain" style={styles.photo} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  liveImage: { ...StyleSheet.absoluteFill, backgroundColor: DESK_COLOR },
+  desk: { ...StyleSheet.absoluteFill, padding: '5%', backgroundColor: DESK_COLOR },
+  photo: { flex: 1 },
 });

@@ -67,7 +67,7 @@ test('scan, review and save', async ({ app, capture }) => {
   await app.pressButton(app.t('common.cancel'));
   await app.pressButton(app.t('common.back'));
 
-  await app.pressButton(app.t('cardScan.saveAll', { count: 3 }));
+  await app.pressButton(app.t('cardScan.saveAll', { count: 1 }));
   await capture('cardScan-partly-saved');
   await app.pressButton(app.t('cardScan.discardAll'));
   await capture('cardScan-confirm-discard');

@@ -66,12 +66,14 @@ export function DraftEditor({ draft, header, onSaved }: DraftEditorProps): React
     onSaved();
   }
 
+  function submitForm(): void {
+    // An invalid input is scrolled into view only when it gains the focus.
+    Keyboard.dismiss();
+    runAction(form.handleSubmit(saveContact));
+  }
+
   const saveButton = (
-    <Button
-      label={t('cardScan.saveContact')}
-      isBusy={isBusy}
-      onPress={() => runAction(form.handleSubmit(saveContact))}
-    />
+    <Button label={t('cardScan.saveContact')} isBusy={isBusy} onPress={submitForm} />
   );
 
   return (

@@ -33,13 +33,13 @@ export function DraftList({ openDrafts, savedDrafts, sources }: DraftListProps):
   const header = (
     <View style={styles.header}>
       <CameraDeniedBanner sources={sources} />
-      {hasOpenDrafts && <SourceButtons sources={sources} />}
+      <SourceButtons sources={sources} />
       {hasOpenDrafts && <Section title={t('cardScan.draftCount', { count: openDrafts.length })} />}
     </View>
   );
 
   const footer = (
-    <View style={[styles.footer, hasOpenDrafts && styles.footerBelowDrafts]}>
+    <View style={styles.footer}>
       {hasOpenDrafts && <Section footnote={t('cardScan.reviewHint')} />}
       {savedContacts.size > 0 && (
         <Section title={t('cardScan.savedSection')}>
@@ -82,6 +82,5 @@ export function DraftList({ openDrafts, savedDrafts, sources }: DraftListProps):
 const styles = StyleSheet.create({
   list: { padding: SCREEN_MARGIN, paddingTop: 4 },
   header: { gap: 16, paddingBottom: 8 },
-  footer: { gap: 16 },
-  footerBelowDrafts: { paddingTop: 8 },
+  footer: { gap: 16, paddingTop: 8 },
 });

@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
-
 import { ExistingContactIndex } from '../../services/cardScan/ExistingContactIndex';
+import type { ContactSummary } from '../../services/contacts/contact';
 import { useAppStore } from '../../stores/StoresContext';
 
-export function useExistingContacts(): ExistingContactIndex {
+/** Several components use the index, and building it reads every number of every contact. */
+const indexByContacts = new WeakMap<readonly ContactSummary[], ExistingContactIndex>();
+
+export function useExistingContacts(): Pick<ExistingContactIndex, 'findContact'> {
   const contacts = useAppStore('contacts', (state) => state.contacts);
   const defaultRegion = useAppStore('contacts', (state) => state.defaultRegion);
-  return useMemo(
-    () => new ExistingContactIndex(contacts, defaultRegion),
-    [contacts, defaultRegion],
-  );
+  const index = indexByContacts.get(contacts) ?? new ExistingContactIndex(contacts, defaultRegion);
+  indexByContacts.set(contacts, index);
+  return index;
 }

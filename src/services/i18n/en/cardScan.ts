@@ -17,6 +17,7 @@ export const cardScan = {
   duplicateBadge: 'May already exist',
   invalidBadge: 'Needs a fix',
   saveAll: { one: 'Save 1 contact', other: 'Save %{count} contacts' },
+  reviewNext: 'Review next card',
   saving: 'Saving contacts',
   savedCount: { one: '1 contact saved.', other: '%{count} contacts saved.' },
   skippedCount: {
