@@ -11,6 +11,7 @@ import path from 'node:path';
 import type { CardFields } from '../../src/services/cardScan/cardFields';
 import { extractCardFields } from '../../src/services/cardScan/extractCardFields';
 import type { TextLine } from '../../src/services/platform/textReader';
+import { launchOptions } from '../browserTests/baseConfig';
 import { TesseractTextReader } from '../standIns/TesseractTextReader';
 import { drawCardPhoto, getPrintedLines, PHOTO_HEIGHT, PHOTO_WIDTH } from './drawCardPhoto';
 import { HELD_OUT_CARDS } from './heldOutCards';
@@ -38,7 +39,7 @@ const FIELD_FORMATTERS: Record<string, (fields: CardFields) => string> = {
 };
 
 async function photographCards(cards: SampleCard[], outputDirectory: string): Promise<string[]> {
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage({ viewport: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT } });
   const photoPaths: string[] = [];
   for (const [index, card] of cards.entries()) {

@@ -1,15 +1,23 @@
 import type { Line, Page, PSM, Rectangle, Worker, WorkerOptions } from 'tesseract.js';
 
+import { containsHan } from '../../src/services/cardScan/cardText';
 import type { TextLine, TextReader } from '../../src/services/platform/textReader';
 import { findTextRows } from '../cardScan/findTextRows';
 
 const BOTH_LANGUAGES = 'eng+chi_sim';
-/** Each row is read once with each of these, and the most confident reading is kept. */
-const ROW_LANGUAGES = [BOTH_LANGUAGES, 'chi_sim'];
 /** Below this confidence, out of 100, a line is usually a logo or the edge of the card. */
 const MIN_LINE_CONFIDENCE = 30;
 const SPARSE_TEXT_MODE = '11' as PSM;
 const SINGLE_LINE_MODE = '7' as PSM;
+const RAW_LINE_MODE = '13' as PSM;
+
+/** Each pass reads the rows again, and a row keeps its most confident reading. */
+const ROW_PASSES = [
+  { languages: BOTH_LANGUAGES, mode: SINGLE_LINE_MODE, isForHanOnly: false },
+  { languages: 'chi_sim', mode: SINGLE_LINE_MODE, isForHanOnly: false },
+  { languages: 'chi_sim', mode: RAW_LINE_MODE, isForHanOnly: true },
+];
+
 /** The Chinese data sets parameters that this build lacks, and each would be logged as an error. */
 const ENGINE_CONFIG = 'debug_file /dev/null';
 
@@ -25,17 +33,18 @@ async function configureWorker(worker: Worker, languages: string, mode: PSM): Pr
 }
 
 async function readRows(worker: Worker, image: string, rows: Rectangle[]): Promise<Line[]> {
-  const readingsByRow: Line[][] = rows.map(() => []);
-  for (const languages of ROW_LANGUAGES) {
-    await configureWorker(worker, languages, SINGLE_LINE_MODE);
+  const bestLines: (Line | undefined)[] = rows.map(() => undefined);
+  for (const { languages, mode, isForHanOnly } of ROW_PASSES) {
+    await configureWorker(worker, languages, mode);
     for (const [index, rectangle] of rows.entries()) {
+      const bestLine = bestLines[index];
+      if (isForHanOnly && !containsHan(bestLine?.text ?? '')) continue;
       const { data } = await worker.recognize(image, { rectangle }, { blocks: true });
-      readingsByRow[index]?.push(...getLines(data));
+      const [line] = getLines(data);
+      if (line && line.confidence > (bestLine?.confidence ?? 0)) bestLines[index] = line;
     }
   }
-  return readingsByRow.flatMap((readings) =>
-    readings.toSorted((left, right) => right.confidence - left.confidence).slice(0, 1),
-  );
+  return bestLines.filter((line) => line !== undefined);
 }
 
 /** Real recognition for the preview and the accuracy benchmark. The engine loads on first use. */
