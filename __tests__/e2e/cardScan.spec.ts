@@ -58,7 +58,7 @@ test('an English and a Chinese card are photographed and saved together', async 
   await expect(app.getText('2 contacts saved.')).toBeVisible();
   expect(await app.readContacts()).toMatchObject([
     { familyName: 'Collins' },
-    { familyName: '周', givenName: '文静', company: '杭州云帆网络科技有限公司' },
+    { familyName: '周', givenName: '文静', company: '杭州星河网络科技有限公司' },
   ]);
 });
 

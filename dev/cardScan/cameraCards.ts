@@ -10,7 +10,7 @@ export const ENGLISH_CARD: CardContent = {
 
 const CHINESE_CARD: CardContent = {
   layout: 'centered',
-  brand: ['杭州云帆网络科技有限公司'],
+  brand: ['杭州星河网络科技有限公司'],
   person: ['周文静', '市场经理'],
   details: ['手机：139 0000 2266', '电话：0571-5555 0120', '邮箱：zhou@example.com'],
 };
