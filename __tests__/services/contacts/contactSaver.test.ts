@@ -8,6 +8,7 @@ import {
   omitAssignedValues,
   PHOTO_BYTES,
 } from '../../support/createCompleteContact';
+import { createPerson } from '../../support/createPerson';
 import { createTestDatabase } from '../../support/createTestDatabase';
 
 const NEW_PHOTO_BYTES = Uint8Array.from([1, 2, 3]);
@@ -103,6 +104,18 @@ describe('an existing contact', () => {
     await addressBook.deleteContact('zack');
 
     await expect(save({ contact: original })).rejects.toMatchObject({ code: 'notFound' });
+  });
+
+  test('edits are never written to a person who was given the contact id', async () => {
+    const { addressBook, original, save } = await startEditing();
+    addressBook.changeContactId(
+      await addressBook.addContact(createPerson('Anna Berg', '555-0198')),
+      'zack',
+    );
+
+    await expect(save({ contact: { ...original, jobTitle: 'Captain' } })).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
 
   test('a retry can revert what the failed save had written', async () => {

@@ -101,6 +101,23 @@ describe('deleting', () => {
     expect(readDeletedContacts(fixture.database)).toHaveLength(1);
   });
 
+  test.each([{ emails: [] }, { nickname: null }])(
+    'keeps the snapshot when the delete leaves a contact with %j',
+    async (remainingFields) => {
+      const fixture = await createRecycleBinFixture();
+      jest.spyOn(fixture.addressBook, 'deleteContact').mockImplementation(async (id) => {
+        fixture.addressBook.state.contacts.set(
+          id,
+          createCompleteContact({ id, ...remainingFields }),
+        );
+      });
+
+      await moveToRecycleBin(fixture, 'zack');
+
+      expect(readDeletedContacts(fixture.database)).toHaveLength(1);
+    },
+  );
+
   test('listing the recycle bin reads no photo', async () => {
     const fixture = await createRecycleBinFixture();
     await moveToRecycleBin(fixture, 'zack');

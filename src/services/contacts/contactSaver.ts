@@ -1,7 +1,9 @@
+import { AddressBookError } from '../platform/addressBook';
 import { editNickname } from '../tagging/editNickname';
 import type { TaggingDependencies } from '../tagging/writeNickname';
 import type { Contact } from './contact';
 import { applyContactEdits } from './contactPatch';
+import { createFingerprint, isWeakMatch } from './fingerprint';
 import { addContactWithPhoto, PartialSaveError } from './saveContact';
 import { readExistingContact, writeChangedFields, writePhoto } from './verifiedWrites';
 
@@ -40,6 +42,9 @@ export function createContactSaver(
   async function updateContact(id: string, { contact, photo }: ContactEdit): Promise<string> {
     const current = await readExistingContact(addressBook, id);
     const previous = baseline ?? current;
+    if (!isWeakMatch(createFingerprint(previous), createFingerprint(current))) {
+      throw new AddressBookError('notFound', `Contact id ${id} now belongs to another person`);
+    }
     await writeChangedFields(addressBook, current, applyContactEdits(previous, contact, current));
     baseline = { ...contact, nickname: previous.nickname };
 

@@ -10,13 +10,14 @@ import {
   type DeletedContact,
 } from '../database/recycleBinRepository';
 import { AddressBookError, type AddressBook } from '../platform/addressBook';
+import { isPatchEmpty } from './contactPatch';
 import {
   moveRowsFromPlaceholder,
   moveRowsToPlaceholder,
   readNamesakeIds,
 } from './deletedContactLinks';
 import { createFingerprint, isStrongMatch } from './fingerprint';
-import { haveSameContent } from './missingFields';
+import { createMissingFieldsPatch, haveSameContent } from './missingFields';
 import { readExistingContact, writeMissingFields, writePhoto } from './verifiedWrites';
 
 // The address book and SQLite cannot share a transaction. So each operation commits its intent
@@ -63,11 +64,10 @@ export async function moveToRecycleBin(
     if (await reconcileDelete(dependencies, entry)) return entry.id;
     throw error;
   }
-  if (await addressBook.readContact(contactId)) {
-    removeDeletedContacts(database, [entry.id]);
+  if ((await addressBook.readContact(contactId)) === null) commitDelete(database, entry);
+  else if (!(await reconcileDelete(dependencies, entry))) {
     throw new AddressBookError('writeRefused', `Contact ${contactId} ignored the delete`);
   }
-  commitDelete(database, entry);
   return entry.id;
 }
 
@@ -109,15 +109,33 @@ export async function reconcileRecycleBin(dependencies: RecycleBinDependencies):
   }
 }
 
-/** Resolves to whether the contact was deleted. */
+/**
+ * Resolves to whether the contact was deleted. A partial delete counts, as when only a read-only
+ * linked account's part remains, because the snapshot is then the only copy of the rest.
+ */
 async function reconcileDelete(
-  { database, addressBook }: RecycleBinDependencies,
+  dependencies: RecycleBinDependencies,
   entry: DeletedContact,
 ): Promise<boolean> {
-  const isDeleted = (await findSnapshotCopy(addressBook, entry)) === null;
+  const { database, addressBook } = dependencies;
+  const contactId = await findSnapshotCopy(addressBook, entry);
+  const isDeleted = contactId === null || (await hasLostData(dependencies, entry, contactId));
   if (isDeleted) commitDelete(database, entry);
   else removeDeletedContacts(database, [entry.id]);
   return isDeleted;
+}
+
+async function hasLostData(
+  { database, addressBook }: RecycleBinDependencies,
+  { id, snapshot }: DeletedContact,
+  contactId: string,
+): Promise<boolean> {
+  const contact = await readExistingContact(addressBook, contactId);
+  return (
+    !isPatchEmpty(createMissingFieldsPatch(snapshot, contact)) ||
+    (snapshot.nickname !== null && contact.nickname === null) ||
+    (readDeletedContactPhoto(database, id) !== null && !(await addressBook.readPhoto(contactId)))
+  );
 }
 
 async function reconcileRestore(

@@ -55,7 +55,7 @@ export function createRecycleBinStore({
   const { runEdit, runJob } = jobs.getState();
   let hasReconciled = false;
 
-  return createStore<RecycleBinState>((set) => {
+  return createStore<RecycleBinState>((set, get) => {
     function reconcileOnce(): void {
       if (hasReconciled) return;
       hasReconciled = true;
@@ -127,8 +127,9 @@ export function createRecycleBinStore({
       deleteEntriesForever: (entryIds) =>
         runEdit(async () => {
           deleteForever(database, entryIds);
+          get().loadEntries();
           // The other stores hold the deleted rows until the next revision.
-          await reloadContacts();
+          void reloadContacts();
         }),
     };
   });
