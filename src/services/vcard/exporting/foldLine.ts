@@ -1,9 +1,11 @@
 const MAX_LINE_OCTETS = 75;
+const MAX_OCTETS_PER_CODE_UNIT = 3;
 const NON_ASCII = /[^\x00-\x7f]/;
 const FOLD = '\r\n ';
 
 /** Folds `line` to at most 75 UTF-8 octets per line, never inside a character (RFC 2425). */
 export function foldLine(line: string): string {
+  if (line.length * MAX_OCTETS_PER_CODE_UNIT <= MAX_LINE_OCTETS) return line;
   return (NON_ASCII.test(line) ? splitByOctets(line) : splitAscii(line)).join(FOLD);
 }
 

@@ -17,6 +17,9 @@ const TYPES_BY_LABEL = new Map([
 ]);
 const APPLE_HOMEPAGE_LABEL = '_$!<HomePage>!$_';
 const PNG_FIRST_BYTE = 0x89;
+const TEXT_SPECIALS = /\r\n?|[\n\\;,]/g;
+/** Commas and semicolons are not delimiters in a URI value, and other readers keep the escapes. */
+const URI_SPECIALS = /\r\n?|[\n\\]/g;
 
 export interface OutgoingCard {
   contact: Contact;
@@ -98,10 +101,13 @@ function formatComponents(components: readonly string[]): string {
 }
 
 function escapeText(text: string): string {
-  return escapeUri(text).replace(/[;,]/g, '\\$&');
+  return text === '' ? '' : text.replace(TEXT_SPECIALS, escapeSpecial);
 }
 
-/** Commas and semicolons are not delimiters in a URI value, and other readers keep the escapes. */
 function escapeUri(uri: string): string {
-  return uri.replace(/\\/g, '\\\\').replace(/\r\n?|\n/g, '\\n');
+  return uri.replace(URI_SPECIALS, escapeSpecial);
+}
+
+function escapeSpecial(special: string): string {
+  return special.startsWith('\r') || special === '\n' ? '\\n' : `\\${special}`;
 }

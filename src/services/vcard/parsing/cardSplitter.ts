@@ -2,7 +2,6 @@ import type { SkipReason } from '../parsedCard';
 
 /** Concatenated files have a byte order mark, raw or decoded, before a BEGIN. */
 const BEGIN_LINE = /^(?:\xef\xbb\xbf|\ufeff)*BEGIN\s*:\s*VCARD\s*$/i;
-const BEGIN_INITIALS = 'Bb\xef\ufeff';
 /** A file with no final newline leaves the next file's BEGIN at the end of its last line. */
 const TRAILING_BEGIN = /BEGIN\s*:\s*VCARD\s*$/i;
 const END_LINE = /^END\s*:\s*VCARD/i;
@@ -54,13 +53,14 @@ export function createCardSplitter(): CardSplitter {
   /** Returns false when `line` is content. Comparing the initial spares most lines a pattern. */
   function handleDelimiter(line: string): boolean {
     const initial = line[0] ?? '';
-    if ((initial === 'E' || initial === 'e') && END_LINE.test(line)) {
+    if ((initial === 'E' || initial === 'e') && (line === 'END:VCARD' || END_LINE.test(line))) {
       endCard();
-      if (line.length > 'END:VCARD'.length && TRAILING_BEGIN.test(line)) beginCard();
+      if (line !== 'END:VCARD' && TRAILING_BEGIN.test(line)) beginCard();
       return true;
     }
+    // A byte order mark sorts after `~`, the last printable ASCII character.
     const isBegin = openCard
-      ? BEGIN_INITIALS.includes(initial) && BEGIN_LINE.test(line)
+      ? (initial === 'B' || initial === 'b' || initial > '~') && BEGIN_LINE.test(line)
       : line === 'BEGIN:VCARD' || TRAILING_BEGIN.test(line);
     if (isBegin) {
       beginCard();
