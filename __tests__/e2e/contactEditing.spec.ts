@@ -7,9 +7,9 @@ import {
   getRowInput,
   openEditor,
   openNewContactEditor,
-  setReadOnly,
 } from '../../dev/browserTests/contactSteps';
 import { test } from '../../dev/browserTests/previewTest';
+import { setReadOnlyContacts } from '../../dev/browserTests/taggingSteps';
 
 async function saveContact(app) {
   await app.pressButton('Save');
@@ -57,6 +57,20 @@ test.describe('Details', () => {
     await app.pressButton('Done');
 
     await expect(app.getText('Family · Clients')).toBeVisible();
+  });
+
+  test('opens the tag settings', async ({ app }) => {
+    await app.pressButton('Tags');
+
+    await expect(
+      app.page.getByRole('heading', { name: app.t('tagging.single.title') }),
+    ).toBeVisible();
+  });
+
+  test('shares the contact through Export', async ({ app }) => {
+    await app.pressButton('Share contact');
+
+    await expect(app.page.getByRole('button', { name: /^Export/ })).toContainText('1 contact');
   });
 
   test('passes the chosen number to quick dial', async ({ app }) => {
@@ -165,7 +179,7 @@ test.describe('Editor', () => {
   });
 
   test('a failed save keeps what was typed', async ({ app }) => {
-    await setReadOnly(app, 'zack');
+    await setReadOnlyContacts(app, ['zack']);
     await openEditor(app, 'Zack Taylor');
     await getInput(app, 'Job title').fill('Captain');
 

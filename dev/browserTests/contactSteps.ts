@@ -43,10 +43,6 @@ export async function deleteContact(app: PreviewPage, name: string): Promise<voi
   await app.getText(app.t('recycleBin.deleted', { count: 1 })).waitFor();
 }
 
-export function setReadOnly(app: PreviewPage, contactId: string): Promise<void> {
-  return app.page.evaluate((id) => void window.preview.addressBook.readOnlyIds.add(id), contactId);
-}
-
 export function deleteOutsideApp(app: PreviewPage, contactId: string): Promise<void> {
   return app.page.evaluate((id) => window.preview.addressBook.deleteContact(id), contactId);
 }

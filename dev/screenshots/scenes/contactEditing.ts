@@ -5,8 +5,8 @@ import {
   getRowInput,
   openEditor,
   openNewContactEditor,
-  setReadOnly,
 } from '../../browserTests/contactSteps';
+import { setReadOnlyContacts, tagAllContacts } from '../../browserTests/taggingSteps';
 import { test } from '../sceneTest';
 
 test('details', async ({ app, capture }) => {
@@ -34,6 +34,16 @@ test('details with every field', async ({ app, capture }) => {
   await capture('details-copy');
 });
 
+test('details with tags and calls', async ({ app, capture }) => {
+  await app.open();
+  await tagAllContacts(app);
+  await app.relaunch();
+  await app.openContact('Chloé Dubois');
+  await app.pressButton(app.t('details.call'));
+  await app.getText(app.t('recents.contactCalls')).scrollIntoViewIfNeeded();
+  await capture('details-tags-and-calls');
+});
+
 test('new contact', async ({ app, capture }) => {
   await app.open({ camera: 'denied' });
   await openNewContactEditor(app);
@@ -55,10 +65,11 @@ test('existing contact', async ({ app, capture }) => {
   await openEditor(app, 'Zack Taylor');
   await capture('editor');
   await getRowInput(app, 'emails', 1).fill('zack@');
+  await getInput(app, app.t('editor.fields.givenName')).focus();
   await app.pressButton(app.t('common.save'));
   await capture('editor-invalid-email');
   await getRowInput(app, 'emails', 1).fill('zack@harbor.example.com');
-  await setReadOnly(app, 'zack');
+  await setReadOnlyContacts(app, ['zack']);
   await app.pressButton(app.t('common.save'));
   await getInput(app, app.t('editor.fields.note')).scrollIntoViewIfNeeded();
   await capture('editor-save-failed');

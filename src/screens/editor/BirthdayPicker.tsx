@@ -157,7 +157,7 @@ function NumberGrid({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  picker: { gap: 8 },
+  picker: { gap: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 6 },
   cell: {
     height: TOUCH_TARGET_SIZE,
