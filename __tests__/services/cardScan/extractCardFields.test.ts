@@ -176,6 +176,7 @@ describe('emails', () => {
     ['ｗａｎｇ＠ｅｘａｍｐｌｅ．ｃｏｍ', ['wang@example.com']],
     ['E-mail: wang . tao @ example . com . cn', ['wang.tao@example.com.cn']],
     ['E. anna@example. com', ['anna@example.com']],
+    ['anna _ berg@example.com', ['anna_berg@example.com']],
     ['anna@example,com', ['anna@example.com']],
     ['anna@example.com www.example.com', ['anna@example.com']],
     ['Tel. 415.555.0142 anna@example.com', ['anna@example.com']],
@@ -194,6 +195,13 @@ test.each(TUNING_CARDS.map((card) => [card.expected.name, card]))(
     expect(extractCardFields(getPrintedLines(card))).toMatchObject({ name, emails });
   },
 );
+
+test('a ruled line of underscores is ignored', () => {
+  expect(extractFrom('Anna Berg', '_'.repeat(80))).toMatchObject({
+    name: 'Anna Berg',
+    company: '',
+  });
+});
 
 test('no lines give empty fields', () => {
   expect(extractCardFields([])).toEqual({ name: '', phones: [], emails: [], company: '' });
