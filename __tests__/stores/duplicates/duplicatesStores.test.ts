@@ -14,9 +14,9 @@ async function launchWithPair() {
 
 test('the group count follows a merge', async () => {
   const { stores, merges } = await launchWithPair();
-  const countBefore = stores.duplicates.getState().groupCount;
+  const countBefore = stores.duplicates.getState().groups.length;
   await merges.mergeSelection({ keptId: 'first', otherIds: ['second'] });
-  expect([countBefore, stores.duplicates.getState().groupCount]).toEqual([1, 0]);
+  expect([countBefore, stores.duplicates.getState().groups.length]).toEqual([1, 0]);
 });
 
 test('a clean merge asks for a rating', async () => {

@@ -15,8 +15,6 @@ export interface DuplicatesState {
   status: 'loading' | 'ready' | 'error';
   /** The groups that the user has not dismissed. */
   groups: readonly DuplicateGroup[];
-  /** Null until the first search has finished. */
-  groupCount: number | null;
   /** One id for each group that "Not the same" hides. */
   appliedDismissalIds: readonly number[];
 
@@ -38,7 +36,7 @@ export function createDuplicatesStore({ database, contacts }: StoreDependencies)
     function publishGroups(): void {
       const result = applyDismissals(foundGroups, readDismissalIds(database));
       const { openGroups: groups, appliedDismissalIds } = result;
-      set({ status: 'ready', groups, groupCount: groups.length, appliedDismissalIds });
+      set({ status: 'ready', groups, appliedDismissalIds });
     }
 
     async function searchChangedContacts(): Promise<void> {
@@ -61,7 +59,6 @@ export function createDuplicatesStore({ database, contacts }: StoreDependencies)
     return {
       status: 'loading',
       groups: [],
-      groupCount: null,
       appliedDismissalIds: [],
 
       refreshGroups,
