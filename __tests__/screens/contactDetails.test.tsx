@@ -113,7 +113,8 @@ describe('Details', () => {
     const { addressBook, device } = await openDetails(await createEnvironment());
 
     await addressBook.deleteContact('zack');
-    await act(async () => device.returnToForeground());
+    act(() => device.returnToForeground());
+    await flushUpdates();
 
     expect(await screen.findByText('This contact is gone')).toBeOnTheScreen();
   });
