@@ -1,46 +1,71 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ROW_HEIGHT, SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTranslation } from '../../components/TranslationContext';
-import type { Candidate } from '../../services/search/searchByDigits';
-import { useAppStore } from '../../stores/StoresContext';
+import { MAX_CANDIDATE_COUNT } from '../../services/search/searchByDigits';
+import { useAppStore, useStores } from '../../stores/StoresContext';
 import { CandidateRow } from './CandidateRow';
-import { useDialerCall } from './useDialerCall';
 
-export function CandidateList({ onDrag }: { onDrag: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const input = useAppStore('dialer', (state) => state.input);
-  const candidates = useAppStore('dialer', (state) => state.candidates);
-  const matchCount = useAppStore('dialer', (state) => state.matchCount);
-  const callNumber = useDialerCall();
-  const list = useRef<FlashListRef<Candidate>>(null);
+interface CandidateListProps {
+  viewportHeight: number;
+  onDrag: () => void;
+}
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [input]);
+/**
+ * While the user types, only the rows that fit are rendered, and they stay mounted between
+ * searches. The rest follow on the first scroll. A virtualized list would measure and render its
+ * rows again on every key press.
+ */
+export function CandidateList({ viewportHeight, onDrag }: CandidateListProps): ReactElement {
+  const { dialer } = useStores();
+  const candidateCount = useAppStore('dialer', (state) => state.candidates.length);
+  const scrollView = useRef<ScrollView>(null);
+  const [isBrowsing, setIsBrowsing] = useState(false);
+  const rowCount = isBrowsing ? candidateCount : Math.ceil(viewportHeight / ROW_HEIGHT);
+
+  useEffect(() => {
+    if (!isBrowsing) return;
+    return dialer.subscribe(({ input }, previous) => {
+      if (input === previous.input) return;
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+      setIsBrowsing(false);
+    });
+  }, [dialer, isBrowsing]);
 
   return (
-    <FlashList
-      ref={list}
-      data={candidates}
-      renderItem={({ item, index }) => (
-        <CandidateRow candidate={item} position={index + 1} onCall={callNumber} />
-      )}
-      drawDistance={ROW_HEIGHT}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <ScrollView
+      ref={scrollView}
+      style={candidateCount === 0 && styles.hidden}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setIsBrowsing(true)}
       onScrollBeginDrag={onDrag}
-      ListFooterComponent={
-        matchCount > candidates.length ? (
-          <AppText variant="secondary" color="secondaryText" isCentered style={styles.footer}>
-            {t('dialer.moreMatches', { shown: candidates.length, count: matchCount })}
-          </AppText>
-        ) : null
-      }
-    />
+    >
+      <View style={{ minHeight: candidateCount * ROW_HEIGHT }}>
+        {Array.from({ length: rowCount }, (_value, index) => (
+          <View key={index} style={index >= candidateCount && styles.hidden}>
+            <CandidateRow index={index} />
+          </View>
+        ))}
+      </View>
+      <MatchCountNotice />
+    </ScrollView>
+  );
+}
+
+function MatchCountNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const matchCount = useAppStore('dialer', (state) => state.matchCount);
+  if (matchCount <= MAX_CANDIDATE_COUNT) return null;
+  return (
+    <AppText variant="secondary" color="secondaryText" isCentered style={styles.notice}>
+      {t('dialer.moreMatches', { shown: MAX_CANDIDATE_COUNT, count: matchCount })}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { padding: SCREEN_MARGIN },
+  hidden: { display: 'none' },
+  notice: { padding: SCREEN_MARGIN },
 });

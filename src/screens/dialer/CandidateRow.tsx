@@ -4,28 +4,30 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { HighlightedText } from '../../components/HighlightedText';
 import { ListRow } from '../../components/ListRow';
+import type { ContactSummary } from '../../services/contacts/contact';
 import type { Candidate } from '../../services/search/searchByDigits';
+import { useAppStore, useStores } from '../../stores/StoresContext';
 import { ContactAvatar } from '../shared/ContactAvatar';
 import { useNumberText } from '../shared/useNumberText';
 import { DetailsButton } from './DetailsButton';
-import type { CallNumber } from './useDialerCall';
+import { useDialerCall } from './useDialerCall';
 
-interface CandidateRowProps {
-  candidate: Candidate;
-  /** Starts at 1. */
-  position: number;
-  onCall: CallNumber;
+interface RowIndexProps {
+  index: number;
 }
 
-export const CandidateRow = memo(function CandidateRow({
-  candidate,
-  position,
-  onCall,
-}: CandidateRowProps): ReactElement {
-  const { contact, phone, title, spelling, number, detail } = candidate;
-  const { formatNumberSuffix } = useNumberText();
-  // The matched nickname or company is why the row is listed, so it outranks the pinyin.
-  const annotation = detail ?? spelling;
+/**
+ * Shows whichever candidate is at `index`. Only the parts that differ between candidates subscribe
+ * to the store, so a key press re-renders text and not the row around it.
+ */
+export const CandidateRow = memo(function CandidateRow({ index }: RowIndexProps): ReactElement {
+  const { dialer } = useStores();
+  const callNumber = useDialerCall();
+
+  function callCandidate(): void {
+    const candidate = dialer.getState().candidates[index];
+    if (candidate) callNumber(candidate.phone.number, candidate.contact.id);
+  }
 
   return (
     <ListRow
@@ -40,33 +42,67 @@ export const CandidateRow = memo(function CandidateRow({
             allowFontScaling={false}
             style={styles.position}
           >
-            {position}
+            {index + 1}
           </AppText>
-          <ContactAvatar contact={contact} />
+          <CandidateAvatar index={index} />
         </View>
       }
-      title={
-        <>
-          <HighlightedText {...(title.text ? title : number)} />
-          {annotation && (
-            <AppText variant="secondary" color="secondaryText" style={styles.annotation}>
-              {'\u2002'}
-              <HighlightedText {...annotation} />
-            </AppText>
-          )}
-        </>
-      }
-      subtitle={
-        <>
-          <HighlightedText {...number} />
-          {formatNumberSuffix(candidate)}
-        </>
-      }
-      action={<DetailsButton contact={contact} />}
-      onPress={() => onCall(phone.number, contact.id)}
+      title={<CandidateTitle index={index} />}
+      subtitle={<CandidateNumber index={index} />}
+      action={<CandidateDetailsButton index={index} />}
+      onPress={callCandidate}
     />
   );
 });
+
+function useCandidate(index: number): Candidate | undefined {
+  return useAppStore('dialer', (state) => state.candidates[index]);
+}
+
+function useCandidateContact(index: number): ContactSummary | undefined {
+  return useAppStore('dialer', (state) => state.candidates[index]?.contact);
+}
+
+function CandidateAvatar({ index }: RowIndexProps): ReactElement | null {
+  const contact = useCandidateContact(index);
+  return contact ? <ContactAvatar contact={contact} /> : null;
+}
+
+function CandidateDetailsButton({ index }: RowIndexProps): ReactElement | null {
+  const contact = useCandidateContact(index);
+  return contact ? <DetailsButton contact={contact} /> : null;
+}
+
+function CandidateTitle({ index }: RowIndexProps): ReactElement | null {
+  const candidate = useCandidate(index);
+  if (!candidate) return null;
+  const { title, number, detail, spelling } = candidate;
+  // The matched nickname or company is why the row is listed, so it outranks the pinyin.
+  const annotation = detail ?? spelling;
+  return (
+    <>
+      <HighlightedText {...(title.text ? title : number)} />
+      {annotation && (
+        <AppText variant="secondary" color="secondaryText" style={styles.annotation}>
+          {'\u2002'}
+          <HighlightedText {...annotation} />
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function CandidateNumber({ index }: RowIndexProps): ReactElement | null {
+  const candidate = useCandidate(index);
+  const { formatNumberSuffix } = useNumberText();
+  if (!candidate) return null;
+  return (
+    <>
+      <HighlightedText {...candidate.number} />
+      {formatNumberSuffix(candidate)}
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
   leading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -8 },
