@@ -93,7 +93,7 @@ test('recents', async ({ app, capture }) => {
   await capture('dialer-frequent');
   await app.openTab('recents');
   await capture('recents');
-  await dragRowLeft(app, app.getRow('张山'), 88);
+  await dragRowLeft(app, app.getRow('张山').first(), 88);
   await capture('recents-swipe');
   await app.page.mouse.up();
   await app.page.waitForTimeout(500);

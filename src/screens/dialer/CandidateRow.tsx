@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -59,17 +59,18 @@ function useCandidate(index: number): Candidate | undefined {
   return useAppStore('dialer', (state) => state.candidates[index]);
 }
 
-function useCandidateContact(index: number): ContactSummary | undefined {
-  return useAppStore('dialer', (state) => state.candidates[index]?.contact);
+/** Deferred, so the names are painted before the avatars and buttons render. */
+function useDeferredContact(index: number): ContactSummary | undefined {
+  return useDeferredValue(useAppStore('dialer', (state) => state.candidates[index]?.contact));
 }
 
 function CandidateAvatar({ index }: RowIndexProps): ReactElement | null {
-  const contact = useCandidateContact(index);
+  const contact = useDeferredContact(index);
   return contact ? <ContactAvatar contact={contact} /> : null;
 }
 
 function CandidateDetailsButton({ index }: RowIndexProps): ReactElement | null {
-  const contact = useCandidateContact(index);
+  const contact = useDeferredContact(index);
   return contact ? <DetailsButton contact={contact} /> : null;
 }
 
@@ -105,7 +106,8 @@ function CandidateNumber({ index }: RowIndexProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  leading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -8 },
+  // The fixed width keeps the text in place until the avatar renders.
+  leading: { flexDirection: 'row', alignItems: 'center', gap: 6, width: 70, marginLeft: -8 },
   position: { width: 20 },
   annotation: { lineHeight: 24 },
 });

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
 import { useTranslation } from '../../components/TranslationContext';
 import type { ContactSummary } from '../../services/contacts/contact';
 import { getContactTitle } from '../../services/names/displayName';
 
-export function DetailsButton({ contact }: { contact: ContactSummary }): ReactElement {
+export const DetailsButton = memo(function DetailsButton({
+  contact,
+}: {
+  contact: ContactSummary;
+}): ReactElement {
   const navigation = useNavigation();
   const { t } = useTranslation();
   return (
@@ -17,4 +21,4 @@ export function DetailsButton({ contact }: { contact: ContactSummary }): ReactEl
       onPress={() => navigation.navigate('ContactDetails', { contactId: contact.id })}
     />
   );
-}
+});

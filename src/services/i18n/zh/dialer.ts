@@ -59,7 +59,7 @@ export const dialer = {
     offerMessage: '选好联系人后，长按 %{slot} 即可呼叫。',
     replaceTitle: '替换按键 %{slot} 上的%{name}？',
     replace: '替换',
-    assigned: '长按 %{slot} 即可呼叫%{name}。',
+    assigned: '长按 %{slot} 即可呼叫：%{name}',
     removed: '已清除按键 %{slot}',
   },
 };
