@@ -119,7 +119,7 @@ test('backups, clear and history', async ({ app, capture }) => {
   await tagAllContacts(app);
   await setNicknameExternally(app, 'zack', 'Zacky ZT');
   await app.openManageEntry(app.t('manage.backups'));
-  await app.getText(app.t('tagging.backups.edited')).waitFor();
+  await app.getText(app.t('tagging.backups.conflicts', { count: 1 })).waitFor();
   await capture('tagging-backups');
   await app.pressButton(app.t('tagging.backupFile.title'));
   await capture('tagging-backup-file');

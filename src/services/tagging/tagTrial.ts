@@ -5,6 +5,9 @@ import { BUILT_IN_MODES, BUILT_IN_RULE_SETS, type RuleSet } from './ruleSet';
 import { getTagStatus } from './tagProgress';
 import type { TagState } from './tagState';
 
+/** Dialers match a prefix, and more digits do not fit one line on a small screen. */
+const MAX_TRIAL_DIGIT_COUNT = 10;
+
 /**
  * The contacts that a dialer can list and a batch would tag. Untagged contacts with at least two
  * initials come first, because they give the clearest test.
@@ -35,5 +38,5 @@ export function getTrialDigits({ name }: NamedContact, ruleSet: RuleSet): string
   const [longestTag = ''] = generateNameTags(name, ruleSet.components).sort(
     (left, right) => right.length - left.length,
   );
-  return toKeypadDigits(longestTag);
+  return toKeypadDigits(longestTag).slice(0, MAX_TRIAL_DIGIT_COUNT);
 }

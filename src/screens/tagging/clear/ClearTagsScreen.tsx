@@ -44,7 +44,7 @@ export function ClearTagsScreen({ navigation }: StackScreenProps<'ClearTags'>): 
     runOperation(async ({ startOperation }) => {
       const isConfirmed = await confirm({
         title: t(`tagging.clear.${scope}.confirmTitle`, { count: targets.length }),
-        message: `${t(`tagging.clear.${scope}.description`)} ${t('tagging.summary.undoHint')}`,
+        message: `${t(`tagging.clear.${scope}.description`)}\n${t('tagging.summary.undoHint')}`,
         confirmLabel: t('tagging.clear.confirm'),
         isDestructive: true,
       });

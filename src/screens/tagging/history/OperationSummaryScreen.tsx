@@ -58,6 +58,7 @@ export function OperationSummaryScreen({
   const { counts, remainingCount } = operation;
   const outcome = describeOutcome(t, operation);
   const problemEntries = listEntries(entries, ['failed', 'skipped']);
+  const hasProblems = problemEntries.length > 0;
   const footer = (
     <>
       {counts.failed > 0 && (
@@ -82,9 +83,14 @@ export function OperationSummaryScreen({
         renderRow={(entry) => <EntryRow entry={entry} />}
         header={
           <>
-            <View style={[styles.outcome, problemEntries.length === 0 && styles.spacious]}>
-              <IconTile icon={outcome.icon} tone={outcome.tone} size={72} />
-              <AppText role="heading" variant="headline" isCentered style={styles.title}>
+            <View style={[styles.outcome, !hasProblems && styles.spacious]}>
+              <IconTile icon={outcome.icon} tone={outcome.tone} size={hasProblems ? 48 : 72} />
+              <AppText
+                role="heading"
+                variant={hasProblems ? 'title' : 'headline'}
+                isCentered
+                style={styles.title}
+              >
                 {outcome.title}
               </AppText>
               {remainingCount > 0 && (
@@ -107,7 +113,7 @@ export function OperationSummaryScreen({
                 onPress={() => navigation.replace('OperationDetails', { operationId })}
               />
             )}
-            {problemEntries.length > 0 && <Section title={t('tagging.summary.problems')} />}
+            {hasProblems && <Section title={t('tagging.summary.problems')} />}
           </>
         }
       />
@@ -128,7 +134,7 @@ function describeOutcome(t: Translate, { request, counts, remainingCount }: Oper
 }
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'center', gap: 4, paddingVertical: 8 },
+  outcome: { alignItems: 'center', gap: 4 },
   spacious: { paddingTop: 40, paddingBottom: 16 },
-  title: { marginTop: 12 },
+  title: { marginTop: 8 },
 });

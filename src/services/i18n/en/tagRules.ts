@@ -3,7 +3,7 @@ export const tagRules = {
   modeDescriptions: {
     letters: 'Adds initials to each nickname. What you already wrote there stays.',
     digits: 'Adds the keypad digits of the initials. What you already wrote there stays.',
-    combo: 'Adds initials, the full spelling and the given name. What you already wrote stays.',
+    combo: 'Adds initials, full name and given name. What you already wrote stays.',
     custom: 'Adds the tags of one of your rule sets. What you already wrote there stays.',
   },
   components: {

@@ -39,7 +39,7 @@ export const tagging = {
     baselineHint:
       'For a fair test, pick someone your phone’s dialer does not already find when you type %{digits}.',
     write: 'Tag this contact',
-    checkTitle: 'Open your phone’s own dialer and type',
+    checkTitle: 'In your phone’s own dialer, type',
     question: 'Did it find %{name}?',
     found: 'Yes, it found them',
     notFound: 'No, it didn’t',

@@ -43,7 +43,7 @@ export const tagOperations = {
     stopped: '已停止',
     failed: { other: '%{count} 位联系人需要处理' },
     remaining: { other: '还有 %{count} 位联系人未处理。' },
-    undoHint: '可以在操作历史中撤销。',
+    undoHint: '可以在操作记录中撤销。',
     problems: '失败和跳过的联系人',
     viewChanges: '查看改动',
     retry: { other: '重试 %{count} 位联系人' },
