@@ -2,24 +2,31 @@ import { act, screen } from '@testing-library/react-native';
 
 import { readBackups } from '../../src/services/database/backupRepository';
 import { createPerson } from '../support/createPerson';
-import { openManageEntry, pressControl, renderApp } from '../support/renderApp';
+import { flushUpdates, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const ZACK = createPerson('Zack Taylor', '555-0100', { nickname: 'Zack' });
+
+/** A list finishes its layout one frame after it mounts. */
+async function openListScreen(controlName) {
+  await pressControl(controlName);
+  await flushUpdates();
+}
 
 /** Ends on the Manage tab. */
 async function launchAndRunLetters(contacts = [ZACK]) {
   const environment = await renderApp(contacts);
-  await openManageEntry(/^Batch Write/);
+  await openTab('Manage');
+  await openListScreen(/^Batch Write/);
   await pressControl('Write tags');
-  await pressControl('Continue');
+  await openListScreen('Continue');
   await pressControl('Done');
   return environment;
 }
 
 async function restoreAll() {
-  await openManageEntry(/^Backup & Restore/);
+  await openListScreen(/^Backup & Restore/);
   await pressControl('Restore all');
-  await pressControl('Restore');
+  await openListScreen('Restore');
   await pressControl('Done');
   await pressControl('Back');
 }
@@ -34,8 +41,8 @@ it('Letters mode appends the initials and backs up the nickname', async () => {
 it('a repeated batch changes nothing and reports 1 unchanged', async () => {
   const { addressBook } = await launchAndRunLetters();
 
-  await openManageEntry(/^Batch Write/);
-  await pressControl('Write tags');
+  await openListScreen(/^Batch Write/);
+  await openListScreen('Write tags');
 
   expect(await screen.findByLabelText('1 unchanged')).toBeOnTheScreen();
   expect(await addressBook.readNickname('contact-1')).toBe('Zack ZT');
@@ -53,8 +60,8 @@ it('Operation History shows a restore with its before and after values', async (
   await launchAndRunLetters();
   await restoreAll();
 
-  await openManageEntry(/^Operation History/);
-  await pressControl(/^Restore/);
+  await openListScreen(/^Operation History/);
+  await openListScreen(/^Restore/);
 
   const lines = await screen.findAllByText(/^(Before|After|Zack|Zack ZT)$/);
   expect(lines.map((line) => line.props.children)).toEqual(['Before', 'Zack ZT', 'After', 'Zack']);
@@ -63,10 +70,9 @@ it('Operation History shows a restore with its before and after values', async (
 it('a contact added after tagging is the only pending one', async () => {
   const contacts = [ZACK, createPerson('Anna Berg'), createPerson('Ben Okafor')];
   const { addressBook } = await launchAndRunLetters(contacts);
-  await openManageEntry(/^Batch Write/);
-  expect(screen.getByText('0 pending')).toBeOnTheScreen();
+  expect(screen.getByText('Everyone is tagged')).toBeOnTheScreen();
 
   await act(() => addressBook.addContact(createPerson('Yuki Vance')));
 
-  expect(await screen.findByText('1 pending', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('1 contact to tag')).toBeOnTheScreen();
 });
