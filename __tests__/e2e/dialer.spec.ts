@@ -34,6 +34,25 @@ test.describe('full keypad', () => {
     await expect.poll(() => readCallPromptUrls(app)).toEqual(['tel:+14155550177']);
   });
 
+  test("a candidate's info button opens its Details", async ({ app, page }) => {
+    await typeKeys(app, '922582');
+
+    await app.pressButton('Details for match 1');
+
+    await expect(page.getByRole('heading', { name: 'Zack Taylor' })).toBeVisible();
+  });
+
+  test('a key press returns a scrolled list to its first candidate', async ({ app, page }) => {
+    await typeKeys(app, '5');
+    await page.mouse.move(150, 200);
+    await page.mouse.wheel(0, 600);
+    await expect(app.getRow('11 ')).toBeInViewport();
+
+    await typeKeys(app, '4');
+
+    await expect(app.getRow('1 ')).toBeInViewport();
+  });
+
   test('a key types when it goes down, and not again when it comes up', async ({ app, page }) => {
     await typeKeys(app, '4');
     await getKey(app, '5').hover();

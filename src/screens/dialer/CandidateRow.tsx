@@ -1,10 +1,10 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { HighlightedText } from '../../components/HighlightedText';
 import { ListRow } from '../../components/ListRow';
-import type { ContactSummary } from '../../services/contacts/contact';
+import { useTranslation } from '../../components/TranslationContext';
 import type { Candidate } from '../../services/search/searchByDigits';
 import { useAppStore, useStores } from '../../stores/StoresContext';
 import { ContactAvatar } from '../shared/ContactAvatar';
@@ -22,6 +22,7 @@ interface RowIndexProps {
  */
 export const CandidateRow = memo(function CandidateRow({ index }: RowIndexProps): ReactElement {
   const { dialer } = useStores();
+  const { t } = useTranslation();
   const callNumber = useDialerCall();
 
   function callCandidate(): void {
@@ -49,7 +50,12 @@ export const CandidateRow = memo(function CandidateRow({ index }: RowIndexProps)
       }
       title={<CandidateTitle index={index} />}
       subtitle={<CandidateNumber index={index} />}
-      action={<CandidateDetailsButton index={index} />}
+      action={
+        <DetailsButton
+          label={t('dialer.detailsOfCandidate', { position: index + 1 })}
+          getContactId={() => dialer.getState().candidates[index]?.contact.id}
+        />
+      }
       onPress={callCandidate}
     />
   );
@@ -59,19 +65,9 @@ function useCandidate(index: number): Candidate | undefined {
   return useAppStore('dialer', (state) => state.candidates[index]);
 }
 
-/** Deferred, so the names are painted before the avatars and buttons render. */
-function useDeferredContact(index: number): ContactSummary | undefined {
-  return useDeferredValue(useAppStore('dialer', (state) => state.candidates[index]?.contact));
-}
-
 function CandidateAvatar({ index }: RowIndexProps): ReactElement | null {
-  const contact = useDeferredContact(index);
+  const contact = useAppStore('dialer', (state) => state.candidates[index]?.contact);
   return contact ? <ContactAvatar contact={contact} /> : null;
-}
-
-function CandidateDetailsButton({ index }: RowIndexProps): ReactElement | null {
-  const contact = useDeferredContact(index);
-  return contact ? <DetailsButton contact={contact} /> : null;
 }
 
 function CandidateTitle({ index }: RowIndexProps): ReactElement | null {
@@ -106,8 +102,7 @@ function CandidateNumber({ index }: RowIndexProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  // The fixed width keeps the text in place until the avatar renders.
-  leading: { flexDirection: 'row', alignItems: 'center', gap: 6, width: 70, marginLeft: -8 },
+  leading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -8 },
   position: { width: 20 },
   annotation: { lineHeight: 24 },
 });

@@ -1,24 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { useTranslation } from '../../components/TranslationContext';
-import type { ContactSummary } from '../../services/contacts/contact';
-import { getContactTitle } from '../../services/names/displayName';
 
-export const DetailsButton = memo(function DetailsButton({
-  contact,
-}: {
-  contact: ContactSummary;
-}): ReactElement {
+interface DetailsButtonProps {
+  label: string;
+  /** Called on press, so the button need not re-render when its row shows another contact. */
+  getContactId: () => string | undefined;
+}
+
+export function DetailsButton({ label, getContactId }: DetailsButtonProps): ReactElement {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+
+  function openDetails(): void {
+    const contactId = getContactId();
+    if (contactId !== undefined) navigation.navigate('ContactDetails', { contactId });
+  }
+
   return (
     <IconButton
       icon="information-outline"
       color="secondaryText"
-      label={t('dialer.detailsOf', { name: getContactTitle(contact) })}
-      onPress={() => navigation.navigate('ContactDetails', { contactId: contact.id })}
+      label={label}
+      onPress={openDetails}
     />
   );
-});
+}

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTranslation } from '../../components/TranslationContext';
 import { findFrequentContacts } from '../../services/calls/callHistory';
+import { getContactTitle } from '../../services/names/displayName';
 import { useAppStore } from '../../stores/StoresContext';
 import { ContactRow } from '../shared/ContactRow';
 import { useNumberText } from '../shared/useNumberText';
@@ -36,7 +37,12 @@ export function Suggestions(): ReactElement {
           key={contact.id}
           contact={contact}
           subtitle={describePhone({ contact, phone })}
-          action={<DetailsButton contact={contact} />}
+          action={
+            <DetailsButton
+              label={t('dialer.detailsOf', { name: getContactTitle(contact) })}
+              getContactId={() => contact.id}
+            />
+          }
           onPress={() => callNumber(phone.number, contact.id)}
         />
       ))}

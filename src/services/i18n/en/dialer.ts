@@ -2,6 +2,7 @@ export const dialer = {
   call: 'Call',
   text: 'Send a text',
   detailsOf: 'Details for %{name}',
+  detailsOfCandidate: 'Details for match %{position}',
   createContact: 'Create contact',
   addToContact: 'Add to existing contact',
   saveNumber: 'Save number',

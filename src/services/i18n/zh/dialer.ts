@@ -2,6 +2,7 @@ export const dialer = {
   call: '呼叫',
   text: '发送短信',
   detailsOf: '%{name}的详情',
+  detailsOfCandidate: '第 %{position} 位的详情',
   createContact: '新建联系人',
   addToContact: '添加到现有联系人',
   saveNumber: '保存号码',
