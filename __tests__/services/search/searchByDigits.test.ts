@@ -1,4 +1,4 @@
-import { searchByDigits } from '../../../src/services/search/searchByDigits';
+import { describeCandidate, searchByDigits } from '../../../src/services/search/searchByDigits';
 import { buildSearchIndex } from '../../../src/services/search/searchIndex';
 import { bracketRanges } from '../../support/bracketRanges';
 import { createPerson } from '../../support/createPerson';
@@ -9,8 +9,9 @@ function search(contacts, digits, options = {}) {
   return searchByDigits(buildSearchIndex(contacts, { defaultRegion: 'CN' }), digits, options);
 }
 const findTitles = (...parameters) =>
-  search(...parameters).candidates.map(({ title }) => title.text);
-const findCandidate = (contact, digits) => search([contact], digits).candidates[0];
+  search(...parameters).candidates.map((candidate) => describeCandidate(candidate).title.text);
+const findCandidate = (contact, digits) =>
+  describeCandidate(search([contact], digits).candidates[0]);
 
 describe('ranking', () => {
   it('orders the kinds of match', () => {

@@ -4,7 +4,7 @@ import { createContact } from '../../../src/services/contacts/contact';
 import { toKeypadDigits } from '../../../src/services/names/keypad';
 import { tokenizeName } from '../../../src/services/names/tokenizeName';
 import { MatchRank } from '../../../src/services/search/criteria';
-import { searchByDigits } from '../../../src/services/search/searchByDigits';
+import { describeCandidate, searchByDigits } from '../../../src/services/search/searchByDigits';
 import { describeTextMatch, searchByText } from '../../../src/services/search/searchByText';
 import { buildSearchIndex } from '../../../src/services/search/searchIndex';
 
@@ -81,9 +81,9 @@ it('finds the same contacts, with the same ranks, as a reference matcher', () =>
       const expectedRanks = contacts
         .map((contact) => [contact.id, getReferenceRank(contact, query)])
         .filter(([, rank]) => rank !== undefined);
-      expect(new Map(candidates.map(({ contact, rank }) => [contact.id, rank]))).toEqual(
-        new Map(expectedRanks),
-      );
+      expect(
+        new Map(candidates.map(({ contact, criterion }) => [contact.id, criterion.rank])),
+      ).toEqual(new Map(expectedRanks));
     }),
     { seed: 9, numRuns: 200 },
   );
@@ -94,7 +94,8 @@ it('highlights exactly the characters that spell the query', () => {
     fc.property(addressBook, keys(1, 5), (contacts, query) => {
       for (const candidate of searchByDigits(buildSearchIndex(contacts, OPTIONS), query)
         .candidates) {
-        const { rank, number, spelling, title } = candidate;
+        const { rank } = candidate.criterion;
+        const { number, spelling, title } = describeCandidate(candidate);
         const { text, ranges } = rank === MatchRank.Number ? number : (spelling ?? title);
         const highlighted = ranges.map(({ start, end }) => text.slice(start, end)).join('');
         expect(toKeypadDigits(highlighted)).toBe(query);

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { HighlightedText } from '../../components/HighlightedText';
-import { ListRow } from '../../components/ListRow';
+import { ROW_HEIGHT } from '../../components/theme/metrics';
+import { Touchable } from '../../components/Touchable';
 import { useTranslation } from '../../components/TranslationContext';
-import type { Candidate } from '../../services/search/searchByDigits';
+import { describeCandidate, type Candidate } from '../../services/search/searchByDigits';
 import { useAppStore, useStores } from '../../stores/StoresContext';
 import { ContactAvatar } from '../shared/ContactAvatar';
 import { useNumberText } from '../shared/useNumberText';
@@ -17,92 +18,84 @@ interface RowIndexProps {
 }
 
 /**
- * Shows whichever candidate is at `index`. Only the parts that differ between candidates subscribe
- * to the store, so a key press re-renders text and not the row around it.
+ * Shows whichever candidate is at `index`. Only `CandidateContent` subscribes to the store, so a key
+ * press re-renders the avatar and the text, and not the controls around them.
  */
 export const CandidateRow = memo(function CandidateRow({ index }: RowIndexProps): ReactElement {
   const { dialer } = useStores();
   const { t } = useTranslation();
   const callNumber = useDialerCall();
+  const getCandidate = (): Candidate | undefined => dialer.getState().candidates[index];
 
   function callCandidate(): void {
-    const candidate = dialer.getState().candidates[index];
-    if (candidate) callNumber(candidate.phone.number, candidate.contact.id);
+    const candidate = getCandidate();
+    if (candidate) callNumber(describeCandidate(candidate).phone.number, candidate.contact.id);
   }
 
   return (
-    <ListRow
-      numberOfLines={1}
-      leading={
-        <View style={styles.leading}>
-          <AppText
-            variant="label"
-            color="secondaryText"
-            isCentered
-            isNumeric
-            allowFontScaling={false}
-            style={styles.position}
-          >
-            {index + 1}
-          </AppText>
-          <CandidateAvatar index={index} />
-        </View>
-      }
-      title={<CandidateTitle index={index} />}
-      subtitle={<CandidateNumber index={index} />}
-      action={
-        <DetailsButton
-          label={t('dialer.detailsOfCandidate', { position: index + 1 })}
-          getContactId={() => dialer.getState().candidates[index]?.contact.id}
-        />
-      }
-      onPress={callCandidate}
-    />
+    <View style={styles.row}>
+      <Touchable onPress={callCandidate} style={styles.callTarget}>
+        <AppText
+          variant="label"
+          color="secondaryText"
+          isCentered
+          isNumeric
+          allowFontScaling={false}
+          style={styles.position}
+        >
+          {index + 1}
+        </AppText>
+        <CandidateContent index={index} />
+      </Touchable>
+      <DetailsButton
+        label={t('dialer.detailsOfCandidate', { position: index + 1 })}
+        getContactId={() => getCandidate()?.contact.id}
+      />
+    </View>
   );
 });
 
-function useCandidate(index: number): Candidate | undefined {
-  return useAppStore('dialer', (state) => state.candidates[index]);
-}
-
-function CandidateAvatar({ index }: RowIndexProps): ReactElement | null {
-  const contact = useAppStore('dialer', (state) => state.candidates[index]?.contact);
-  return contact ? <ContactAvatar contact={contact} /> : null;
-}
-
-function CandidateTitle({ index }: RowIndexProps): ReactElement | null {
-  const candidate = useCandidate(index);
+function CandidateContent({ index }: RowIndexProps): ReactElement | null {
+  const candidate = useAppStore('dialer', (state) => state.candidates[index]);
+  const { formatNumberSuffix } = useNumberText();
   if (!candidate) return null;
-  const { title, number, detail, spelling } = candidate;
+
+  const { contact, phone, title, number, detail, spelling } = describeCandidate(candidate);
   // The matched nickname or company is why the row is listed, so it outranks the pinyin.
   const annotation = detail ?? spelling;
   return (
     <>
-      <HighlightedText {...(title.text ? title : number)} />
-      {annotation && (
-        <AppText variant="secondary" color="secondaryText" style={styles.annotation}>
-          {'\u2002'}
-          <HighlightedText {...annotation} />
+      <ContactAvatar contact={contact} />
+      <View style={styles.texts}>
+        <AppText variant="row" numberOfLines={1}>
+          <HighlightedText {...(title.text ? title : number)} />
+          {annotation && (
+            <AppText variant="secondary" color="secondaryText" style={styles.annotation}>
+              {'\u2002'}
+              <HighlightedText {...annotation} />
+            </AppText>
+          )}
         </AppText>
-      )}
-    </>
-  );
-}
-
-function CandidateNumber({ index }: RowIndexProps): ReactElement | null {
-  const candidate = useCandidate(index);
-  const { formatNumberSuffix } = useNumberText();
-  if (!candidate) return null;
-  return (
-    <>
-      <HighlightedText {...candidate.number} />
-      {formatNumberSuffix(candidate)}
+        <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
+          <HighlightedText {...number} />
+          {formatNumberSuffix({ contact, phone })}
+        </AppText>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  leading: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: -8 },
-  position: { width: 20 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 6 },
+  callTarget: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: ROW_HEIGHT,
+    paddingVertical: 8,
+    paddingLeft: 8,
+  },
+  position: { width: 20, marginRight: 6 },
+  texts: { flex: 1, marginLeft: 12 },
   annotation: { lineHeight: 24 },
 });

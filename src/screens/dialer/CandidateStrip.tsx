@@ -6,6 +6,7 @@ import { TOUCH_TARGET_SIZE } from '../../components/theme/metrics';
 import { createStylesHook } from '../../components/theme/ThemeContext';
 import { Touchable } from '../../components/Touchable';
 import { useTranslation } from '../../components/TranslationContext';
+import { describeCandidate } from '../../services/search/searchByDigits';
 import { useAppStore } from '../../stores/StoresContext';
 import { useDialerCall } from './useDialerCall';
 
@@ -34,30 +35,33 @@ export function CandidateStrip(): ReactElement {
       onScroll={(event) => (isScrolled.current = event.nativeEvent.contentOffset.x > 0)}
       contentContainerStyle={styles.strip}
     >
-      {candidates.slice(0, MAX_CHIP_COUNT).map(({ contact, phone, title, number }, index) => {
-        const name = title.text || number.text;
-        return (
-          <Touchable
-            key={index}
-            aria-label={t('dialer.callCandidate', { position: index + 1, name })}
-            feedback="fade"
-            onPress={() => callNumber(phone.number, contact.id)}
-            style={styles.target}
-          >
-            <View style={styles.chip}>
-              <AppText
-                variant="button"
-                color="accent"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={styles.label}
-              >
-                {showsNames ? name : index + 1}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      {candidates
+        .slice(0, MAX_CHIP_COUNT)
+        .map(describeCandidate)
+        .map(({ contact, phone, title, number }, index) => {
+          const name = title.text || number.text;
+          return (
+            <Touchable
+              key={index}
+              aria-label={t('dialer.callCandidate', { position: index + 1, name })}
+              feedback="fade"
+              onPress={() => callNumber(phone.number, contact.id)}
+              style={styles.target}
+            >
+              <View style={styles.chip}>
+                <AppText
+                  variant="button"
+                  color="accent"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.label}
+                >
+                  {showsNames ? name : index + 1}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
     </ScrollView>
   );
 }

@@ -14,7 +14,14 @@ const MAX_QUERY_LENGTH = 20;
 
 export interface Candidate {
   contact: ContactSummary;
-  rank: MatchRank;
+  entry: SearchEntry;
+  /** The best way in which the contact matched, with its rank. */
+  criterion: Criterion;
+  defaultRegion: string;
+}
+
+export interface CandidateDescription {
+  contact: ContactSummary;
   /** The row to call: the matched number if the match was on a number, else the first. */
   phone: Phone;
   title: MarkedText;
@@ -85,15 +92,16 @@ function selectEntries(
   return [...called.map(({ entry }) => entry), ...uncalled].slice(0, count);
 }
 
-function createCandidate(entry: SearchEntry, criterion: Criterion, region: string): Candidate {
-  const { contact } = entry;
+/** Computes the number to call and the highlights. Call it only for the rows that are rendered. */
+export function describeCandidate(candidate: Candidate): CandidateDescription {
+  const { contact, entry, criterion, defaultRegion: region } = candidate;
   const { title, spelling, detail, numberMatch } = describeMatch(entry, [criterion], region);
   const phone = numberMatch?.phone ?? (contact.phones.find(isCallable) as Phone);
   const number = numberMatch?.number ?? {
     text: formatPhoneNumber(phone.number, region),
     ranges: [],
   };
-  return { contact, rank: criterion.rank, phone, title, spelling, number, detail };
+  return { contact, phone, title, spelling, number, detail };
 }
 
 /** Ranks the contacts with a number that match the keypad input `digits`. */
@@ -102,7 +110,8 @@ export function searchByDigits(
   digits: string,
   { callCounts }: DigitSearchOptions = {},
 ): DigitSearchResult {
-  const criteria = getKeypadCriteria(digits, index.defaultRegion);
+  const { defaultRegion } = index;
+  const criteria = getKeypadCriteria(digits, defaultRegion);
   const candidates: Candidate[] = [];
   let matchCount = 0;
   for (const group of findMatches(index, criteria, 'contactsWithNumber')) {
@@ -110,7 +119,7 @@ export function searchByDigits(
     const remainingCount = MAX_CANDIDATE_COUNT - candidates.length;
     if (remainingCount === 0) continue;
     for (const entry of selectEntries(group, remainingCount, callCounts)) {
-      candidates.push(createCandidate(entry, group.criterion, index.defaultRegion));
+      candidates.push({ contact: entry.contact, entry, criterion: group.criterion, defaultRegion });
     }
   }
   return { candidates, matchCount };
