@@ -188,6 +188,16 @@ export class Contact {
     return applyWrite(this.id, (record) => Object.assign(record, { nickname }));
   }
 
+  /** On Android `firstNoteRow` is the note row of an earlier linked entry, if there is one. */
+  async getNote() {
+    const record = fetchRecord(this.id);
+    return (record.firstNoteRow ?? record).note ?? null;
+  }
+
+  async setNote(note) {
+    return applyWrite(this.id, (record) => Object.assign(record.firstNoteRow ?? record, { note }));
+  }
+
   async getBirthday() {
     assertPlatform('ios');
     return readField(fetchRecord(this.id), 'birthday');

@@ -12,6 +12,25 @@ describe('Android address book', () => {
     ({ addressBook } = createAndroidHarness());
   });
 
+  describe('note rows of linked entries', () => {
+    it('reads a note that precedes an empty note row', async () => {
+      const { id } = nativeStore.insertRecord({ firstNoteRow: { note: 'Gate 4' }, note: null });
+      expect((await addressBook.readContact(id)).note).toBe('Gate 4');
+    });
+
+    it.each([null, 'Gate 4'])('clears the displayed note when the last row is %j', async (note) => {
+      const { id } = nativeStore.insertRecord({ firstNoteRow: { note: 'Gate 4' }, note });
+      await addressBook.patchContact(id, { note: '' });
+      expect((await addressBook.readContact(id)).note).toBe('');
+    });
+
+    it('does not clear a note that was not displayed', async () => {
+      const record = nativeStore.insertRecord({ firstNoteRow: { note: 'Gate 4' }, note: 'Vegan' });
+      await addressBook.patchContact(record.id, { note: '' });
+      expect(record.firstNoteRow.note).toBe('Gate 4');
+    });
+  });
+
   describe('extra-name rows', () => {
     it.each(['maidenName', 'shortName', 'initials'])(
       'never reads %s as a nickname',

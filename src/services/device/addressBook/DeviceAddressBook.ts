@@ -68,13 +68,17 @@ export class DeviceAddressBook implements AddressBook {
 
   async readContact(contactId: string): Promise<Contact | null> {
     try {
-      return await this.runOnContact(contactId, 'readFailed', async (contact) => ({
-        ...this.toContactSummary(await contact.getDetails(this.summaryFields)),
-        // iOS answers with another id when the contact has been linked since it was listed.
-        id: contactId,
-        birthday: await this.backend.readBirthday(contact),
-        imageUri: await this.backend.readImageUri(contact),
-      }));
+      return await this.runOnContact(contactId, 'readFailed', async (contact) => {
+        const summary = this.toContactSummary(await contact.getDetails(this.summaryFields));
+        return {
+          ...summary,
+          // iOS answers with another id when the contact has been linked since it was listed.
+          id: contactId,
+          note: summary.note || (await this.backend.readLinkedNote(contact)),
+          birthday: await this.backend.readBirthday(contact),
+          imageUri: await this.backend.readImageUri(contact),
+        };
+      });
     } catch (error) {
       if (hasErrorCode(error, 'notFound')) return null;
       throw error;
@@ -94,6 +98,7 @@ export class DeviceAddressBook implements AddressBook {
       const current = this.toContactSummary(await contact.getDetails(LIST_FIELDS));
       // The birthday goes first: it can be repeated safely if the rest fails and is retried.
       if (patch.birthday !== undefined) await this.backend.setBirthday(contact, patch.birthday);
+      if (patch.note === '') await this.backend.clearLinkedNote(contact);
       const record = toPatchRecord(patch, current);
       if (!this.supportsNotes) delete record.note;
       if (Object.keys(record).length > 0) await contact.patch(record);

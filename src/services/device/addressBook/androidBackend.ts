@@ -48,6 +48,16 @@ export const androidBackend: ContactsBackend = {
     }
   },
 
+  // Each linked entry has its own note row, and `create` always adds one, even an empty one.
+  // `getDetails` and `patch` use the last row; `getNote` and `setNote` use the first.
+  readLinkedNote: async (contact) => (await contact.getNote()) ?? '',
+
+  async clearLinkedNote(contact) {
+    const { note: lastNote } = await contact.getDetails([ContactField.NOTE]);
+    const firstNote = await contact.getNote();
+    if (firstNote && (!lastNote || lastNote === firstNote)) await contact.setNote(null);
+  },
+
   async readBirthday(contact) {
     try {
       const rows = await readBirthdayRows(contact);

@@ -11,6 +11,10 @@ export interface ContactsBackend {
 
   getNickname(details: Partial<ContactDetails>): string | null;
   setNickname(contact: NativeContact, nickname: string | null): Promise<void>;
+  /** The note of a linked entry, for a contact whose `getDetails` reports none. */
+  readLinkedNote(contact: NativeContact): Promise<string>;
+  /** Clears the displayed note where `patch` does not reach it. Call it before the patch. */
+  clearLinkedNote(contact: NativeContact): Promise<void>;
   readBirthday(contact: NativeContact): Promise<Birthday | null>;
   setBirthday(contact: NativeContact, birthday: Birthday | null): Promise<void>;
   /** The URI changes whenever the photo does, so that no image cache shows an old one. */

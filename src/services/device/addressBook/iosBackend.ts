@@ -19,6 +19,10 @@ export function createIosBackend({ supportsNotes }: { supportsNotes: boolean }):
       await contact.setNickname(nickname);
     },
 
+    // iOS unifies the notes of linked cards itself.
+    readLinkedNote: async () => '',
+    clearLinkedNote: async () => undefined,
+
     readBirthday: async (contact) => toBirthday(await contact.getBirthday()),
 
     async setBirthday(contact, birthday) {
