@@ -1,5 +1,5 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Database } from '../database/database';
 
@@ -16,5 +16,22 @@ const CONNECTION_PRAGMAS = `
 export async function openDatabase(): Promise<Database> {
   const client = await openDatabaseAsync('ninekey.db');
   await client.execAsync(CONNECTION_PRAGMAS);
+  cachePreparedStatements(client);
   return drizzle(client);
+}
+
+/**
+ * Drizzle prepares a statement for every query and finalizes none, and garbage collection does not
+ * finalize them either. Each keeps a native copy of its parameters, so deleting many contacts would
+ * hold all their photos in memory. A reused statement holds only its latest parameters. Reuse is
+ * safe because Drizzle reads each result synchronously.
+ */
+function cachePreparedStatements(client: SQLiteDatabase): void {
+  const prepareStatement = client.prepareSync.bind(client);
+  const statementsBySource = new Map<string, SQLiteStatement>();
+  client.prepareSync = (source) => {
+    const statement = statementsBySource.get(source) ?? prepareStatement(source);
+    statementsBySource.set(source, statement);
+    return statement;
+  };
 }
