@@ -11,12 +11,14 @@ import { useAppStore, useServices } from './stores/StoresContext';
 
 /** Provides the language and the theme that result from the settings and the system. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
+  const { appHost } = useServices();
   const { languageCode, uses24HourClock } = useDeviceLocale();
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const language = useAppStore('settings', (state) =>
     resolveLanguage(state.language, languageCode),
   );
   const theme = useAppStore('settings', (state) => state.theme);
+  const colorSchemeOverride = theme === 'system' ? null : theme;
   const backgroundColor = useAppStore('settings', (state) => state.backgroundColor);
   const backgroundImageKey = useAppStore('settings', (state) => state.backgroundImageKey);
   const backgroundImageUri = useImageUri(backgroundImageKey);
@@ -25,10 +27,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
     [language, uses24HourClock],
   );
 
+  useEffect(() => appHost.overrideColorScheme(colorSchemeOverride), [appHost, colorSchemeOverride]);
+
   return (
     <TranslationContext value={translator}>
       <ThemeProvider
-        colorScheme={theme === 'system' ? systemColorScheme : theme}
+        colorScheme={colorSchemeOverride ?? systemColorScheme}
         backgroundColor={backgroundColor}
         backgroundImageUri={backgroundImageUri}
       >

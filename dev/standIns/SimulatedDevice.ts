@@ -1,7 +1,11 @@
 import type { OutgoingFile, PickedFile } from '../../src/services/platform/fileTransfer';
 import type { MediaPermission, PickedAvatar } from '../../src/services/platform/images';
 import type { Services } from '../../src/services/platform/services';
-import type { AppIconName, DeviceLocale } from '../../src/services/platform/system';
+import type {
+  AppIconName,
+  ColorSchemeOverride,
+  DeviceLocale,
+} from '../../src/services/platform/system';
 import type { CallPromptResult } from '../../src/services/platform/telephony';
 import type { TextLine } from '../../src/services/platform/textReader';
 
@@ -29,6 +33,7 @@ export class SimulatedDevice {
   readonly sharedFiles: OutgoingFile[] = [];
   readonly storedImageKeys = new Set<string>();
   appIcon: AppIconName = 'classic';
+  colorSchemeOverride: ColorSchemeOverride = null;
   appSettingsOpenCount = 0;
   hapticCount = 0;
   reviewRequestCount = 0;

@@ -17,6 +17,9 @@ export function createSimulatedServices(device: SimulatedDevice): SimulatedServi
       version,
       getLocale: () => device.locale,
       hideSplashScreen: () => undefined,
+      overrideColorScheme(colorScheme) {
+        device.colorSchemeOverride = colorScheme;
+      },
       subscribeToForeground(listener) {
         device.foregroundListeners.add(listener);
         return () => device.foregroundListeners.delete(listener);

@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN } from './theme/metrics';
+import { FooterHeightContext, ScreenFooter } from './ScreenFooter';
 import { IMAGE_SCRIM_OPACITY } from './theme/palette';
 import { BackgroundImageContext, createStylesHook } from './theme/ThemeContext';
 
 interface ScreenProps {
   /** A `TabHeader` or a `StackHeader`. */
   header?: ReactNode;
-  /** The screen's main actions, fixed at the bottom. */
+  /** The screen's main actions, fixed at the bottom and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -21,6 +21,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const insets = useSafeAreaInsets();
   const backgroundImageUri = useContext(BackgroundImageContext);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
 
   return (
@@ -30,8 +31,14 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
       ) : null}
       <View style={[styles.body, safeArea]}>
         {header}
-        <View style={styles.body}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={styles.body}>{children}</View>
+        </FooterHeightContext>
+        {footer ? (
+          <ScreenFooter followsKeyboard={!isAboveTabBar} onChangeHeight={setFooterHeight}>
+            {footer}
+          </ScreenFooter>
+        ) : null}
       </View>
     </View>
   );
@@ -41,5 +48,4 @@ const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
   image: { ...StyleSheet.absoluteFill, opacity: 1 - IMAGE_SCRIM_OPACITY },
   body: { flex: 1 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
 }));

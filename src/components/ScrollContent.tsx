@@ -1,17 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { FooterHeightContext } from './ScreenFooter';
 import { SCREEN_MARGIN } from './theme/metrics';
 
 /** Leaves room for an error line between the focused input and the keyboard. */
 const KEYBOARD_CLEARANCE = 48;
 
-/** A screen's scrolling column, which keeps the focused input above the keyboard. */
+/** A screen's scrolling column, which keeps the focused input above the keyboard and the footer. */
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_CLEARANCE + footerHeight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >

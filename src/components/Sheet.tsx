@@ -1,14 +1,15 @@
 import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { useRegisterSheet } from './SheetHost';
 import { SCREEN_MARGIN } from './theme/metrics';
 import { createStylesHook } from './theme/ThemeContext';
 import { useTranslation } from './TranslationContext';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SLIDE_DISTANCE = 64;
 
@@ -33,13 +34,14 @@ export function Sheet({ title, message, onClose, children, footer }: SheetProps)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // Paper's Modal fades in only when `visible` changes after the first render.
   const isVisible = useDeferredValue(true, false);
   const slideOffset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: slideOffset.get() }] }));
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + 12;
 
+  useRegisterSheet();
   useEffect(() => {
     Keyboard.dismiss();
     slideOffset.set(withTiming(0, { duration: 200 }));

@@ -9,6 +9,7 @@ import type { LabeledAction } from './EmptyState';
 import { CONTROL_RADIUS, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from './theme/metrics';
 import { createStylesHook } from './theme/ThemeContext';
 import { Touchable } from './Touchable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
@@ -34,10 +35,20 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The library's own `avoidKeyboard` works only on iOS.
+  const marginBottom = Math.max(insets.bottom, useKeyboardHeight());
   return (
     <Portal>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <View style={[styles.host, { marginBottom }]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={BOTTOM_OFFSET}
+          avoidKeyboard={false}
+        />
+      </View>
     </Portal>
   );
 }
@@ -68,6 +79,7 @@ function Notice({ message, action }: ToastContent): ReactElement {
 }
 
 const useStyles = createStylesHook((palette) => ({
+  host: { flex: 1, pointerEvents: 'box-none' },
   notice: {
     alignSelf: 'stretch',
     flexDirection: 'row',

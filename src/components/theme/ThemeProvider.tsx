@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
 import type { BackgroundColorName } from '../../services/settings/settings';
+import { SheetHost } from '../SheetHost';
 import { createPalette, type ColorScheme, type Palette } from './palette';
 import { BackgroundImageContext, PaletteContext } from './ThemeContext';
 
@@ -27,7 +28,7 @@ export function ThemeProvider({
     <PaletteContext value={palette}>
       <BackgroundImageContext value={backgroundImageUri}>
         <StatusBar style={palette.isDark ? 'light' : 'dark'} />
-        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        <SheetHost theme={paperTheme}>{children}</SheetHost>
       </BackgroundImageContext>
     </PaletteContext>
   );

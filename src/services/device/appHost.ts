@@ -2,7 +2,7 @@ import { nativeApplicationVersion } from 'expo-application';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import * as StoreReview from 'expo-store-review';
-import { AppState, BackHandler } from 'react-native';
+import { Appearance, AppState, BackHandler } from 'react-native';
 
 import type { AppHost } from '../platform/system';
 
@@ -20,6 +20,8 @@ export const appHost: AppHost = {
   },
 
   hideSplashScreen: () => SplashScreen.hide(),
+
+  overrideColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme ?? 'unspecified'),
 
   subscribeToForeground(listener) {
     // An iOS alert makes the app inactive and then active without it leaving the foreground.

@@ -28,10 +28,14 @@ export interface DeviceLocale {
   uses24HourClock: boolean;
 }
 
+export type ColorSchemeOverride = 'light' | 'dark' | null;
+
 export interface AppHost {
   readonly version: string;
   getLocale(): DeviceLocale;
   hideSplashScreen(): void;
+  /** Applies to the native views in the app, such as pickers and menus. Null follows the system. */
+  overrideColorScheme(colorScheme: ColorSchemeOverride): void;
   /** Fires when the app returns from the background. Returns `unsubscribe`. */
   subscribeToForeground(listener: () => void): () => void;
   /** Calls `listener` in place of the back button's default action. Returns `unsubscribe`. */
