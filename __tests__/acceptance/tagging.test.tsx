@@ -44,7 +44,7 @@ it('a repeated batch changes nothing and reports 1 unchanged', async () => {
   await openListScreen(/^Batch Write/);
   await openListScreen('Write tags');
 
-  expect(await screen.findByLabelText('1 unchanged')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Unchanged: 1')).toBeOnTheScreen();
   expect(await addressBook.readNickname('contact-1')).toBe('Zack ZT');
 });
 

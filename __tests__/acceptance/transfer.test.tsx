@@ -46,6 +46,14 @@ test('acceptance check 10: two valid cards are added and the malformed one is sk
   expect(environment.addressBook.state.contacts.size).toBe(2);
 });
 
+test('Manage offers an import when there are no contacts', async () => {
+  await renderApp();
+
+  await openManageEntry('Import contacts');
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
 test('the preview names the loss of notes before anything is written', async () => {
   const environment = await renderApp();
   environment.addressBook.supportsNotes = false;

@@ -74,7 +74,7 @@ test.describe('with the demo contacts', () => {
     await startBlockedBatch(app, 10);
     await app.pressButton('Cancel');
     await releaseWrite(app);
-    await expect(app.page.getByRole('group', { name: '10 written' })).toBeVisible();
+    await expect(app.page.getByRole('group', { name: 'Written: 10' })).toBeVisible();
     expect(await countChangedContacts(app, originalContacts)).toBe(10);
   });
 
@@ -145,6 +145,30 @@ test.describe('with the demo contacts', () => {
     await app.pressButton('Save');
     await app.pressButton('Continue');
     await expect.poll(() => readNickname(app, 'zack')).toBe('Zack 98 boss gym');
+  });
+
+  test('editing tags turns on Skip in Batch Write', async ({ app }) => {
+    await openTagSettings(app, 'Zack Taylor');
+    await app.getRow('98', 'checkbox').click();
+    await expect(app.getRow('Skip in Batch Write', 'switch')).toBeChecked();
+  });
+
+  test('Skip in Batch Write stays off once it is saved off', async ({ app }) => {
+    await openTagSettings(app, 'Zack Taylor');
+    await app.getRow('98', 'checkbox').click();
+    await app.getRow('Skip in Batch Write', 'switch').click();
+    await app.pressButton('Save');
+    await app.pressButton('Continue');
+    await app.pressButton('Tags');
+    await expect(app.getRow('Skip in Batch Write', 'switch')).not.toBeChecked();
+  });
+
+  test('closing the contact picker returns to the one-contact test', async ({ app }) => {
+    await app.openManageEntry('Batch Write');
+    await app.pressButton('Try one contact first');
+    await app.pressButton('Choose another contact');
+    await app.pressButton('Cancel');
+    await expect(app.getRow('Tag this contact')).toBeVisible();
   });
 
   test.describe('the one-contact test', () => {

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { test } from '../../dev/browserTests/previewTest';
 import {
   cancelJob,
-  chooseFile,
+  chooseImportFile,
   createNumberedCards,
   delayAddressBook,
   exportContacts,
@@ -18,7 +18,7 @@ import {
 
 test('imports the valid cards and explains the skipped one', async ({ app, page }) => {
   await openImportExport(app, { scenario: 'empty' });
-  await chooseFile(app, { name: 'team.vcf', content: TWO_VALID_CARDS_AND_ONE_MALFORMED });
+  await chooseImportFile(app, { name: 'team.vcf', content: TWO_VALID_CARDS_AND_ONE_MALFORMED });
 
   await app.pressButton('Import 2 contacts');
 
@@ -31,7 +31,7 @@ test('previews a GBK file with its Chinese names intact', async ({ app }) => {
   await openImportExport(app, { scenario: 'empty' });
   const content = Buffer.from(encodeRawBytes(createCard('N;CHARSET=GBK:\xd5\xc5;\xc8\xfd')));
 
-  await chooseFile(app, { name: 'outlook.vcf', content });
+  await chooseImportFile(app, { name: 'outlook.vcf', content });
 
   await expect(app.getText('张三')).toBeVisible();
 });
@@ -40,13 +40,13 @@ test('a cancelled import is completed by importing the file again', async ({ app
   const file = { name: 'guests.vcf', content: createNumberedCards(80) };
   await openImportExport(app, { scenario: 'empty' });
   await delayAddressBook(app, 'addContact');
-  await chooseFile(app, file);
+  await chooseImportFile(app, file);
   await app.pressButton('Import 80 contacts');
   await cancelJob(app);
   await expect(app.getText('Import stopped')).toBeVisible();
   await app.pressButton('Done');
 
-  await chooseFile(app, file);
+  await chooseImportFile(app, file);
   await page.getByRole('button', { name: /^Import \d+ contacts?$/ }).click();
 
   await expect(app.getText('Import finished')).toBeVisible({ timeout: 20_000 });
@@ -56,7 +56,7 @@ test('a cancelled import is completed by importing the file again', async ({ app
 test('a file over the card limit is refused with the limit', async ({ app }) => {
   await openImportExport(app, { scenario: 'empty' });
 
-  await chooseFile(app, { name: 'huge.vcf', content: createNumberedCards(50_001) });
+  await chooseImportFile(app, { name: 'huge.vcf', content: createNumberedCards(50_001) });
 
   await expect(app.getText('up to 50,000 contacts')).toBeVisible();
 });
@@ -67,7 +67,7 @@ test('importing an export of 5,000 contacts finds nothing to write', async ({ ap
   const content = await readDownload(await exportContacts(app, 5000));
   await app.pressButton('Done');
 
-  await chooseFile(app, { name: 'all.vcf', content });
+  await chooseImportFile(app, { name: 'all.vcf', content });
 
   await expect(page.getByLabel('Already present: 5,000')).toBeVisible({ timeout: 20_000 });
   await expect(page.getByRole('button', { name: 'Choose another file' })).toBeVisible();

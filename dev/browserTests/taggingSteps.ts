@@ -52,10 +52,8 @@ export function getRuleNameField(app: PreviewPage): Locator {
 }
 
 export async function importBackupFile(app: PreviewPage, buffer: Buffer): Promise<void> {
-  const chooserPromise = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.t('tagging.backupFile.import'));
-  const chooser = await chooserPromise;
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  const file = { name: 'backup.json', mimeType: 'application/json', buffer };
+  await app.chooseFiles(app.t('tagging.backupFile.import'), file);
 }
 
 /** Exports from the open backup file sheet, and returns the file's content. */

@@ -8,16 +8,12 @@ export async function openImportExport(app: PreviewPage, options?: PreviewOption
   await app.openManageEntry(app.t('manage.importExport'));
 }
 
-/** Presses `buttonName` and answers the file chooser that it opens. */
-export async function chooseFile(
+export async function chooseImportFile(
   app: PreviewPage,
-  file: { name: string; content: string | Buffer },
-  buttonName = app.t('transfer.home.chooseFile'),
+  { name, content }: { name: string; content: string | Buffer },
 ): Promise<void> {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(buttonName);
-  const buffer = Buffer.from(file.content);
-  await (await chooser).setFiles({ name: file.name, mimeType: 'text/vcard', buffer });
+  const file = { name, mimeType: 'text/vcard', buffer: Buffer.from(content) };
+  await app.chooseFiles(app.t('transfer.home.chooseFile'), file);
 }
 
 /** Starts the export on the Export screen. The preview shares a file as a download. */

@@ -37,6 +37,8 @@ test('batch write', async ({ app, capture }) => {
   await closeSummary(app);
   await app.openManageEntry(app.t('manage.batchWrite'));
   await capture('tagging-batch-up-to-date');
+  await app.pressButton(app.t('common.back'));
+  await capture('manage-all-tagged');
 });
 
 test('cancel', async ({ app, capture }) => {
@@ -47,6 +49,8 @@ test('cancel', async ({ app, capture }) => {
   await releaseWrite(app);
   await waitForSummary(app);
   await capture('tagging-summary-stopped');
+  await closeSummary(app);
+  await capture('manage-partly-tagged');
 });
 
 test('resume', async ({ app, capture }) => {
@@ -55,6 +59,11 @@ test('resume', async ({ app, capture }) => {
   await app.relaunch();
   await app.getSheet().waitFor();
   await capture('tagging-resume');
+  await app.page.getByLabel(app.t('common.close')).click({ position: { x: 10, y: 10 } });
+  await app.openManageEntry(app.t('manage.history'));
+  await capture('tagging-history-interrupted');
+  await app.getText(app.t('tagging.history.interrupted')).click();
+  await capture('tagging-operation-interrupted');
 });
 
 test('one-contact test', async ({ app, capture }) => {
@@ -112,6 +121,9 @@ test('tag settings', async ({ app, capture }) => {
   await capture('tagging-settings');
   await customField.fill('x'.repeat(260));
   await capture('tagging-settings-too-long');
+  await app.page.evaluate(() => window.preview.addressBook.deleteContact('zack'));
+  await app.getText(app.t('details.missingTitle')).waitFor();
+  await capture('tagging-settings-missing');
 });
 
 test('backups, clear and history', async ({ app, capture }) => {
@@ -126,6 +138,7 @@ test('backups, clear and history', async ({ app, capture }) => {
   const backupFile = await exportBackupFile(app);
   await app.pressButton(app.t('tagging.backupFile.title'));
   await importBackupFile(app, backupFile);
+  await app.getText(app.t('tagging.backupFile.existing')).waitFor();
   await capture('tagging-backup-imported');
   await app.pressButton(app.t('common.done'));
   await app.page.getByRole('searchbox').fill('qqqq');
@@ -153,6 +166,14 @@ test('backups, clear and history', async ({ app, capture }) => {
   await closeSummary(app);
   await app.openManageEntry(app.t('manage.history'));
   await capture('tagging-history');
+});
+
+test('clear without records or full access', async ({ app, capture }) => {
+  await app.open({ scenario: 'limited' });
+  await setNicknameExternally(app, 'zack', 'Zack ZT');
+  await app.openManageEntry(app.t('manage.clearTags'));
+  await app.getText(app.t('tagging.clear.guessed', { count: 1 })).waitFor();
+  await capture('tagging-clear-unrecorded');
 });
 
 test('empty states', async ({ app, capture }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import {
   cancelJob,
-  chooseFile,
+  chooseImportFile,
   createNumberedCards,
   delayAddressBook,
   exportContacts,
@@ -28,14 +28,14 @@ test('import', async ({ app, page, capture }) => {
   await openImportExport(app);
   await capture('transfer-home');
 
-  await chooseFile(app, { name: 'contacts.csv', content: 'name,phone' });
+  await chooseImportFile(app, { name: 'contacts.csv', content: 'name,phone' });
   await capture('transfer-import-no-cards');
 
-  await chooseFile(app, { name: 'Everyone.vcf', content: createNumberedCards(50_001) });
+  await chooseImportFile(app, { name: 'Everyone.vcf', content: createNumberedCards(50_001) });
   await expect(app.getText(app.t('transfer.failures.cardCount.title'))).toBeVisible();
   await capture('transfer-import-too-many');
 
-  await chooseFile(app, OLD_PHONE_FILE);
+  await chooseImportFile(app, OLD_PHONE_FILE);
   await capture('transfer-import-preview');
   await app.getText(OLD_PHONE_FILE.name).hover();
   await page.mouse.wheel(0, 2000);
@@ -45,7 +45,7 @@ test('import', async ({ app, page, capture }) => {
   await capture('transfer-import-summary');
 
   await app.pressButton(app.t('common.done'));
-  await chooseFile(app, OLD_PHONE_FILE);
+  await chooseImportFile(app, OLD_PHONE_FILE);
   await capture('transfer-import-nothing-new');
 });
 
@@ -54,7 +54,7 @@ test('cancelled import', async ({ app, capture }) => {
   await capture('transfer-home-empty');
 
   await delayAddressBook(app, 'addContact');
-  await chooseFile(app, { name: 'Guests.vcf', content: createNumberedCards(200) });
+  await chooseImportFile(app, { name: 'Guests.vcf', content: createNumberedCards(200) });
   await app.pressButton(app.t('transfer.preview.importContacts', { count: 200 }));
   await capture('transfer-import-progress');
 
@@ -64,7 +64,7 @@ test('cancelled import', async ({ app, capture }) => {
 
 test('without notes or full access', async ({ app, capture }) => {
   await openImportExport(app, { scenario: 'limited', notes: 'off' });
-  await chooseFile(app, OLD_PHONE_FILE);
+  await chooseImportFile(app, OLD_PHONE_FILE);
   await capture('transfer-import-warnings');
 
   await app.pressButton(app.t('common.back'));

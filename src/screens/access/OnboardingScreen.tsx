@@ -35,7 +35,7 @@ export function OnboardingScreen(): ReactElement {
     >
       <ScrollContent>
         <View style={styles.content}>
-          <AppText role="heading" variant="tabTitle" isCentered>
+          <AppText role="heading" variant="tabTitle" isCentered maxFontSizeMultiplier={1.3}>
             {t('access.welcomeTitle')}
           </AppText>
           <KeypadIllustration />

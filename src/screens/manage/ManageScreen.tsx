@@ -50,7 +50,7 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
       <ContactsGate>
         <ScrollContent>
           <LimitedAccessBanner />
-          <TaggingStatusCard onStart={() => navigation.navigate('BatchWrite')} />
+          <TaggingStatusCard />
           {SECTIONS.map((section) => (
             <Section key={section.titleKey} title={t(section.titleKey)}>
               <RowCard>

@@ -1,28 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useTranslation } from '../../components/TranslationContext';
+import type { Translate } from '../../services/i18n/translator';
+import type { TagProgress } from '../../services/tagging/tagProgress';
 import { useAppStore } from '../../stores/StoresContext';
 
-export function TaggingStatusCard({ onStart }: { onStart: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const {
-    pendingCount,
-    taggedCount,
-    failedCount,
-    taggableCount: totalCount,
-  } = useAppStore('tagging', (state) => state);
-  const progressText = t('manage.taggedProgress', { tagged: taggedCount, total: totalCount });
+interface TaggingStatus {
+  title: string;
+  action?: { label: string; route: 'BatchWrite' | 'ImportExport' };
+}
 
-  function getTitle(): string {
-    if (pendingCount > 0) return t('manage.pendingTitle', { count: pendingCount });
-    if (failedCount > 0) return t('manage.failedTitle', { count: failedCount });
-    return t(totalCount > 0 ? 'manage.allTaggedTitle' : 'manage.nothingToTagTitle');
-  }
+/** Explains tags until the first one is written, and shows the progress from then on. */
+export function TaggingStatusCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const progress = useAppStore('tagging', (state) => state);
+  const { taggedCount, taggableCount } = progress;
+  const { title, action } = describeStatus(t, progress);
+  const progressText = t('manage.taggedProgress', { tagged: taggedCount, total: taggableCount });
 
   return (
     <Card>
@@ -30,24 +31,54 @@ export function TaggingStatusCard({ onStart }: { onStart: () => void }): ReactEl
         <AppText variant="secondary" color="secondaryText">
           {t('manage.searchTags')}
         </AppText>
-        <AppText role="heading" variant="headline">
-          {getTitle()}
+        <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.5}>
+          {title}
         </AppText>
       </View>
-      {totalCount > 0 && (
-        <View style={{ gap: 8 }}>
-          <ProgressBar label={progressText} completedCount={taggedCount} totalCount={totalCount} />
+      {taggedCount > 0 ? (
+        <View style={styles.progress}>
+          <ProgressBar
+            label={progressText}
+            completedCount={taggedCount}
+            totalCount={taggableCount}
+          />
           <AppText variant="secondary" color="secondaryText">
             {progressText}
           </AppText>
         </View>
+      ) : (
+        <AppText variant="secondary" color="secondaryText">
+          {t('manage.tagsExplanation')}
+        </AppText>
       )}
-      {pendingCount > 0 && (
-        <Button label={t('manage.tagPending', { count: pendingCount })} onPress={onStart} />
-      )}
-      {pendingCount === 0 && failedCount > 0 && (
-        <Button label={t('common.retry')} onPress={onStart} />
-      )}
+      {action && <Button label={action.label} onPress={() => navigation.navigate(action.route)} />}
     </Card>
   );
 }
+
+function describeStatus(
+  t: Translate,
+  { pendingCount, failedCount, taggableCount }: TagProgress,
+): TaggingStatus {
+  if (pendingCount > 0) {
+    return {
+      title: t('manage.pendingTitle', { count: pendingCount }),
+      action: { label: t('manage.tagPending', { count: pendingCount }), route: 'BatchWrite' },
+    };
+  }
+  if (failedCount > 0) {
+    return {
+      title: t('manage.failedTitle', { count: failedCount }),
+      action: { label: t('common.retry'), route: 'BatchWrite' },
+    };
+  }
+  if (taggableCount > 0) return { title: t('manage.allTaggedTitle') };
+  return {
+    title: t('manage.nothingToTagTitle'),
+    action: { label: t('manage.importContacts'), route: 'ImportExport' },
+  };
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 8 },
+});

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -11,6 +9,7 @@ import { useTranslation } from '../../components/TranslationContext';
 import { APP_ICON_NAMES, type AppIconName } from '../../services/platform/system';
 import { useAppStore, useServices } from '../../stores/StoresContext';
 import { AppIconImage } from './AppIconImage';
+import { ChoiceGrid } from './ChoiceGrid';
 import { ChoiceTile } from './ChoiceTile';
 
 export function AppIconScreen(): ReactElement {
@@ -36,25 +35,19 @@ export function AppIconScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title={t('settings.appIcon')} />}>
       <ScrollContent>
-        <Card style={styles.grid}>
+        <ChoiceGrid columnCount={2}>
           {APP_ICON_NAMES.map((name) => (
-            <View key={name} style={styles.cell}>
-              <ChoiceTile
-                label={t(`settings.icons.${name}`)}
-                isSelected={name === icon}
-                onPress={() => void selectIcon(name)}
-              >
-                <AppIconImage name={name} />
-              </ChoiceTile>
-            </View>
+            <ChoiceTile
+              key={name}
+              label={t(`settings.icons.${name}`)}
+              isSelected={name === icon}
+              onPress={() => void selectIcon(name)}
+            >
+              <AppIconImage name={name} />
+            </ChoiceTile>
           ))}
-        </Card>
+        </ChoiceGrid>
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0 },
-  cell: { width: '50%', paddingVertical: 12 },
-});

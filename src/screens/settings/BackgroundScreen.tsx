@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, RowCard } from '../../components/Card';
+import { RowCard } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -14,6 +14,7 @@ import { useTranslation } from '../../components/TranslationContext';
 import { BACKGROUND_COLOR_NAMES } from '../../services/settings/settings';
 import { useAppStore } from '../../stores/StoresContext';
 import { useRunAction } from '../shared/useRunAction';
+import { ChoiceGrid } from './ChoiceGrid';
 import { ChoiceTile } from './ChoiceTile';
 
 export function BackgroundScreen(): ReactElement {
@@ -29,7 +30,7 @@ export function BackgroundScreen(): ReactElement {
     <Screen header={<StackHeader title={t('settings.background')} />}>
       <ScrollContent>
         <Section title={t('settings.backgroundColor')}>
-          <Card style={styles.swatches}>
+          <ChoiceGrid columnCount={3}>
             {BACKGROUND_COLOR_NAMES.map((name) => (
               <ChoiceTile
                 key={name}
@@ -45,7 +46,7 @@ export function BackgroundScreen(): ReactElement {
                 </View>
               </ChoiceTile>
             ))}
-          </Card>
+          </ChoiceGrid>
         </Section>
 
         <Section title={t('settings.backgroundImage')} footnote={t('settings.backgroundImageHint')}>
@@ -71,7 +72,6 @@ export function BackgroundScreen(): ReactElement {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 16 },
   swatch: {
     width: 64,
     height: 88,

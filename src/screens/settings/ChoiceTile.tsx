@@ -37,7 +37,12 @@ export function ChoiceTile({
           </View>
         )}
       </View>
-      <AppText variant="label" color={isSelected ? 'accent' : 'secondaryText'} isCentered>
+      <AppText
+        variant="label"
+        color={isSelected ? 'accent' : 'secondaryText'}
+        isCentered
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </AppText>
     </Touchable>

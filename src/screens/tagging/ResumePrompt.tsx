@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -39,7 +40,7 @@ export function ResumePrompt(): ReactElement | null {
       footer={
         <>
           <ProgressBar label={title} completedCount={completed} totalCount={total} />
-          <AppText variant="secondary" color="secondaryText" style={{ marginBottom: 12 }}>
+          <AppText variant="secondary" color="secondaryText" style={styles.hint}>
             {t('tagging.resume.keepHint')}
           </AppText>
           <Button
@@ -56,3 +57,7 @@ export function ResumePrompt(): ReactElement | null {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: 12 },
+});

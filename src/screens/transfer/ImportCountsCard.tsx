@@ -5,9 +5,9 @@ import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import type { ColorName } from '../../components/theme/palette';
 import type { Tone } from '../../components/theme/tones';
 import { useTranslation } from '../../components/TranslationContext';
+import { CountSummary } from '../shared/CountSummary';
 
 interface ImportCountsCardProps {
   icon: IconName;
@@ -37,38 +37,18 @@ export function ImportCountsCard(props: ImportCountsCardProps): ReactElement {
         </View>
       </View>
       <Divider />
-      <View style={styles.counts}>
-        <Count label={props.additionLabel} count={props.additionCount} color="accent" />
-        <Count label={t('transfer.counts.present')} count={props.presentCount} color="text" />
-        <Count label={t('transfer.counts.skipped')} count={props.skippedCount} color="warning" />
-      </View>
+      <CountSummary
+        counts={[
+          { label: props.additionLabel, count: props.additionCount, color: 'accent' },
+          { label: t('transfer.counts.present'), count: props.presentCount, color: 'text' },
+          { label: t('transfer.counts.skipped'), count: props.skippedCount, color: 'warning' },
+        ]}
+      />
     </Card>
-  );
-}
-
-interface CountProps {
-  label: string;
-  count: number;
-  color: ColorName;
-}
-
-function Count({ label, count, color }: CountProps): ReactElement {
-  const countText = useTranslation().formatCount(count);
-  return (
-    <View accessible role="group" aria-label={`${label}: ${countText}`} style={styles.count}>
-      <AppText variant="headline" color={count > 0 ? color : 'secondaryText'} isNumeric>
-        {countText}
-      </AppText>
-      <AppText variant="secondary" color="secondaryText">
-        {label}
-      </AppText>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   column: { flex: 1 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  count: { flexGrow: 1, alignItems: 'center', minWidth: 56 },
 });

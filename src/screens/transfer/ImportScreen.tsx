@@ -22,12 +22,12 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
     (state) => state,
   );
   const header = <StackHeader title={t('transfer.import')} />;
-  const chooseAnotherFile = {
-    label: t('transfer.chooseAnotherFile'),
-    onPress: () => runAction(chooseImportFile),
-  };
 
   useEffect(() => closeImport, [closeImport]);
+
+  function chooseFile(): void {
+    runAction(chooseImportFile);
+  }
 
   async function importContacts(): Promise<void> {
     const result = await startImport();
@@ -47,7 +47,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
           tone="warning"
           title={t(`transfer.failures.${failure}.title`)}
           message={t(`transfer.failures.${failure}.message`, parameters)}
-          action={{ ...chooseAnotherFile, label: t('transfer.home.chooseFile') }}
+          action={{ label: t('transfer.home.chooseFile'), onPress: chooseFile }}
         />
       </Screen>
     );
@@ -60,7 +60,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
         ? t('transfer.preview.importContacts', { count: plan.additions.length })
         : t('transfer.preview.updateContacts', { count: plan.supplements.length });
     const footer = isPlanEmpty(plan) ? (
-      <Button variant="tonal" {...chooseAnotherFile} />
+      <Button variant="tonal" label={t('transfer.chooseAnotherFile')} onPress={chooseFile} />
     ) : (
       <Button label={importLabel} onPress={() => runAction(importContacts)} />
     );

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet } from '../../../components/ActionSheet';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -14,22 +12,21 @@ import { useTranslation } from '../../../components/TranslationContext';
 import type { StackScreenProps } from '../../../navigation/routes';
 import type { BackupListItem } from '../../../services/tagging/backupList';
 import type { ConflictResolution } from '../../../services/tagging/operation';
-import { useAppStore } from '../../../stores/StoresContext';
 import { ContactsGate } from '../../shared/ContactsGate';
-import { useRunAction } from '../../shared/useRunAction';
+import { LimitedAccessBanner } from '../../shared/LimitedAccessBanner';
 import { useSelection } from '../../shared/useSelection';
 import { CardList } from '../shared/CardList';
 import { MessageCard } from '../shared/MessageCard';
 import { useRunOperation } from '../shared/useRunOperation';
+import { BackupFileSheet } from './BackupFileSheet';
 import { BackupRow } from './BackupRow';
+import { ConflictBanner } from './ConflictBanner';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupImport } from './useBackupImport';
 import { useBackupItems } from './useBackupItems';
 
 export function BackupsScreen({ navigation }: StackScreenProps<'Backups'>): ReactElement {
   const { t } = useTranslation();
-  const runAction = useRunAction();
-  const exportBackups = useAppStore('tagging', (state) => state.exportBackups);
   const { outcomeSheet, importBackupFile } = useBackupImport();
   const { selectedIds, toggleId, setSelectedIds } = useSelection<string>();
   const [query, setQuery] = useState('');
@@ -76,18 +73,13 @@ export function BackupsScreen({ navigation }: StackScreenProps<'Backups'>): Reac
   );
   const listHeader = (
     <>
+      <LimitedAccessBanner />
       <SearchField
         placeholder={t('tagging.backups.searchPlaceholder')}
         value={query}
         onChange={setQuery}
       />
-      {conflictCount > 0 && (
-        <Banner
-          tone="warning"
-          icon="pencil-outline"
-          message={t('tagging.backups.conflicts', { count: conflictCount })}
-        />
-      )}
+      {conflictCount > 0 && <ConflictBanner count={conflictCount} />}
       {matchingItems.length > 0 && (
         <View style={styles.listTitle}>
           <Section title={t('common.contactCount', { count: matchingItems.length })} />
@@ -104,7 +96,7 @@ export function BackupsScreen({ navigation }: StackScreenProps<'Backups'>): Reac
   return (
     <Screen
       header={<StackHeader title={t('manage.backups')} actions={hasBackups && fileButton} />}
-      footer={hasBackups && restoreButton}
+      footer={(hasSelection || matchingItems.length > 0) && restoreButton}
     >
       <ContactsGate>
         {hasBackups ? (
@@ -144,23 +136,7 @@ export function BackupsScreen({ navigation }: StackScreenProps<'Backups'>): Reac
         />
       )}
       {isFileSheetOpen && (
-        <ActionSheet
-          title={t('tagging.backupFile.title')}
-          message={t('tagging.backupFile.message')}
-          actions={[
-            {
-              icon: 'tray-arrow-up',
-              label: t('tagging.backupFile.export'),
-              onPress: () => runAction(exportBackups),
-            },
-            {
-              icon: 'tray-arrow-down',
-              label: t('tagging.backupFile.import'),
-              onPress: importBackupFile,
-            },
-          ]}
-          onClose={() => setIsFileSheetOpen(false)}
-        />
+        <BackupFileSheet onImport={importBackupFile} onClose={() => setIsFileSheetOpen(false)} />
       )}
       {outcomeSheet}
     </Screen>
@@ -174,6 +150,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginTop: -12,
+    marginRight: -12,
     marginBottom: -8,
   },
 });

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useTranslation } from '../../../components/TranslationContext';
 import type { BackupListItem } from '../../../services/tagging/backupList';
 import type { ConflictResolution } from '../../../services/tagging/operation';
 import { BackupRow } from './BackupRow';
+import { ConflictBanner } from './ConflictBanner';
 
 interface RestoreSheetProps {
   items: readonly BackupListItem[];
@@ -23,14 +25,12 @@ export function RestoreSheet({ items, onRestore, onClose }: RestoreSheetProps): 
   const restoreButtons =
     conflictCount > 0 ? (
       <>
-        <Banner
-          tone="warning"
-          icon="pencil-outline"
-          message={t('tagging.backups.conflicts', { count: conflictCount })}
-        />
+        {count > 1 && <ConflictBanner count={conflictCount} />}
+        <AppText variant="secondary" color="secondaryText" style={styles.hint}>
+          {t('tagging.backups.conflictHint')}
+        </AppText>
         <Button
           label={t('tagging.backups.keepEdits', { count: conflictCount })}
-          style={{ marginTop: 8 }}
           onPress={() => onRestore('keepEdit')}
         />
         <Button
@@ -59,3 +59,7 @@ export function RestoreSheet({ items, onRestore, onClose }: RestoreSheetProps): 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginBottom: 8 },
+});

@@ -44,11 +44,11 @@ interface OutcomeSheetProps {
 
 function OutcomeSheet({ outcome, onClose }: OutcomeSheetProps): ReactElement {
   const { t, formatCount } = useTranslation();
-  const sheetProps = { onClose, footer: <Button label={t('common.done')} onPress={onClose} /> };
   if (outcome instanceof BackupFileError) {
     return (
       <Sheet
-        {...sheetProps}
+        onClose={onClose}
+        footer={<Button label={t('common.close')} onPress={onClose} />}
         title={t('tagging.backupFile.failedTitle')}
         message={t(`tagging.backupFile.${outcome.code}`, { megabytes: MAX_BACKUP_FILE_MEGABYTES })}
       />
@@ -61,8 +61,13 @@ function OutcomeSheet({ outcome, onClose }: OutcomeSheetProps): ReactElement {
   ].filter(({ count }) => count > 0);
   return (
     <Sheet
-      {...sheetProps}
-      title={t('tagging.backupFile.importedTitle', { count: outcome.importedCount })}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      title={
+        outcome.importedCount > 0
+          ? t('tagging.backupFile.importedTitle', { count: outcome.importedCount })
+          : t('tagging.backupFile.nothingImportedTitle')
+      }
       message={t('tagging.backupFile.importedMessage')}
     >
       {omissions.map(({ title, count }) => (

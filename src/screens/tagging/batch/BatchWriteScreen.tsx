@@ -13,6 +13,7 @@ import { useAppStore } from '../../../stores/StoresContext';
 import { ContactsGate } from '../../shared/ContactsGate';
 import { LimitedAccessBanner } from '../../shared/LimitedAccessBanner';
 import { BackupAssurance } from '../shared/BackupAssurance';
+import type { MessageCardProps } from '../shared/MessageCard';
 import { PreviewList } from '../shared/PreviewList';
 import { useNicknameNotice } from '../shared/useNicknameNotice';
 import { useNicknamePreview } from '../shared/useNicknamePreview';
@@ -60,7 +61,17 @@ export function BatchWriteScreen({ navigation }: StackScreenProps<'BatchWrite'>)
       onPress={() => navigation.navigate('RuleEditor', {})}
     />
   );
-  const emptyMessageKey = request ? 'tagging.batch.upToDate' : 'tagging.rules.empty';
+  const emptyMessage: MessageCardProps = request
+    ? {
+        icon: 'check',
+        title: t('tagging.batch.upToDateTitle'),
+        message: t('tagging.batch.upToDateMessage'),
+      }
+    : {
+        icon: 'tune-variant',
+        title: t('tagging.rules.emptyTitle'),
+        message: t('tagging.batch.noRuleSetMessage'),
+      };
 
   return (
     <Screen
@@ -77,11 +88,7 @@ export function BatchWriteScreen({ navigation }: StackScreenProps<'BatchWrite'>)
                 <ModeSelector />
               </>
             }
-            emptyMessage={{
-              icon: request ? 'check' : 'tune-variant',
-              title: t(`${emptyMessageKey}Title`),
-              message: t(`${emptyMessageKey}Message`),
-            }}
+            emptyMessage={emptyMessage}
           />
         ) : (
           <EmptyState

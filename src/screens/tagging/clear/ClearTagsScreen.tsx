@@ -13,6 +13,7 @@ import type { NicknameRequest } from '../../../services/tagging/operation';
 import { getUsedComponents } from '../../../services/tagging/ruleSet';
 import { useAppStore } from '../../../stores/StoresContext';
 import { ContactsGate } from '../../shared/ContactsGate';
+import { LimitedAccessBanner } from '../../shared/LimitedAccessBanner';
 import { BackupAssurance } from '../shared/BackupAssurance';
 import { PreviewList } from '../shared/PreviewList';
 import { useNicknamePreview } from '../shared/useNicknamePreview';
@@ -73,6 +74,7 @@ export function ClearTagsScreen({ navigation }: StackScreenProps<'ClearTags'>): 
           changes={changes}
           header={
             <>
+              <LimitedAccessBanner />
               <SegmentedControl
                 label={t('tagging.clear.scope')}
                 options={SCOPES.map((value) => ({

@@ -1,9 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/ConfirmProvider';
-import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
@@ -19,35 +17,36 @@ import { useAppStore } from '../../../stores/StoresContext';
 import { CardList } from '../shared/CardList';
 import { MessageCard } from '../shared/MessageCard';
 import { getRequestTitle } from '../shared/tagLabels';
-import { TagLine } from '../shared/TagLine';
 import { useRunOperation } from '../shared/useRunOperation';
 import { EntryRow } from './EntryRow';
-import { OperationBadge } from './OperationBadge';
+import { OperationGate, type OperationWithEntries } from './OperationGate';
+import { OperationStatusLine } from './OperationStatusLine';
 import { ResultCounts } from './ResultCounts';
-import { useOperation } from './useOperation';
 
 export function OperationDetailsScreen({
   navigation,
   route,
 }: StackScreenProps<'OperationDetails'>): ReactElement {
-  const { operationId } = route.params;
-  const { t, formatDayAndTime } = useTranslation();
+  return (
+    <OperationGate operationId={route.params.operationId}>
+      {(result) => <OperationDetails {...result} navigation={navigation} />}
+    </OperationGate>
+  );
+}
+
+interface OperationDetailsProps extends OperationWithEntries {
+  navigation: StackScreenProps<'OperationDetails'>['navigation'];
+}
+
+function OperationDetails({ operation, entries, navigation }: OperationDetailsProps): ReactElement {
+  const operationId = operation.id;
+  const { t } = useTranslation();
   const confirm = useConfirm();
   const runOperation = useRunOperation((id) =>
     navigation.replace('OperationSummary', { operationId: id }),
   );
   const operations = useAppStore('operations', (state) => state.operations);
   const undoneIds = useMemo(() => findUndoneOperationIds(operations), [operations]);
-  const result = useOperation(operationId);
-  if (!result) {
-    return (
-      <Screen header={<StackHeader />}>
-        <LoadingState message={t('common.preparing')} />
-      </Screen>
-    );
-  }
-
-  const { operation, entries } = result;
   const changedCount = entries.filter(isNicknameChanged).length;
   const isUndone = undoneIds.has(operationId);
 
@@ -84,12 +83,7 @@ export function OperationDetailsScreen({
         renderRow={(entry) => <EntryRow entry={entry} />}
         header={
           <>
-            <TagLine>
-              <AppText color="secondaryText" style={{ marginRight: 4 }}>
-                {formatDayAndTime(operation.startedAt)}
-              </AppText>
-              <OperationBadge operation={operation} isUndone={isUndone} />
-            </TagLine>
+            <OperationStatusLine operation={operation} isUndone={isUndone} />
             <ResultCounts counts={operation.counts} />
             {changedCount > 0 && (
               <Section title={t('tagging.history.changedCount', { count: changedCount })} />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
-import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -14,8 +13,7 @@ import {
 } from '../../../services/tagging/operation';
 import { useAppStore } from '../../../stores/StoresContext';
 import { getRequestTitle } from '../shared/tagLabels';
-import { TagLine } from '../shared/TagLine';
-import { OperationBadge } from './OperationBadge';
+import { OperationStatusLine } from './OperationStatusLine';
 
 const KIND_ICONS: Record<OperationRequest['kind'], IconName> = {
   batch: 'tag-multiple-outline',
@@ -41,7 +39,7 @@ export function OperationRow({
   undoneOperation,
   isUndone,
 }: OperationRowProps): ReactElement {
-  const { t, formatDayAndTime } = useTranslation();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const readEntries = useAppStore('operations', (state) => state.readEntries);
   const { request, counts } = operation;
@@ -83,12 +81,7 @@ export function OperationRow({
       trailing={<Icon name="chevron-right" size={20} />}
       onPress={openDetails}
     >
-      <TagLine>
-        <AppText variant="secondary" color="secondaryText" style={{ marginRight: 4 }}>
-          {formatDayAndTime(operation.startedAt)}
-        </AppText>
-        <OperationBadge operation={operation} isUndone={isUndone} />
-      </TagLine>
+      <OperationStatusLine operation={operation} isUndone={isUndone} />
     </ListRow>
   );
 }

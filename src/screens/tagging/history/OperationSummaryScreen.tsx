@@ -5,7 +5,6 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
-import { LoadingState } from '../../../components/LoadingState';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { Section } from '../../../components/Section';
@@ -22,8 +21,8 @@ import { CardList } from '../shared/CardList';
 import { getRequestTitle } from '../shared/tagLabels';
 import { useRunOperation } from '../shared/useRunOperation';
 import { EntryRow } from './EntryRow';
+import { OperationGate, type OperationWithEntries } from './OperationGate';
 import { ResultCounts } from './ResultCounts';
-import { useOperation } from './useOperation';
 
 const SUCCESS_KEYS: Partial<Record<OperationRequest['kind'], 'cleared' | 'restored' | 'undone'>> = {
   clearMatched: 'cleared',
@@ -42,19 +41,21 @@ export function OperationSummaryScreen({
   navigation,
   route,
 }: StackScreenProps<'OperationSummary'>): ReactElement {
-  const { operationId } = route.params;
+  return (
+    <OperationGate operationId={route.params.operationId}>
+      {(result) => <OperationSummary {...result} navigation={navigation} />}
+    </OperationGate>
+  );
+}
+
+interface OperationSummaryProps extends OperationWithEntries {
+  navigation: StackScreenProps<'OperationSummary'>['navigation'];
+}
+
+function OperationSummary({ operation, entries, navigation }: OperationSummaryProps): ReactElement {
+  const operationId = operation.id;
   const { t } = useTranslation();
   const runOperation = useRunOperation((id) => navigation.setParams({ operationId: id }));
-  const result = useOperation(operationId);
-  if (!result) {
-    return (
-      <Screen header={<StackHeader />}>
-        <LoadingState message={t('common.preparing')} />
-      </Screen>
-    );
-  }
-
-  const { operation, entries } = result;
   const { counts, remainingCount } = operation;
   const outcome = describeOutcome(t, operation);
   const problemEntries = listEntries(entries, ['failed', 'skipped']);

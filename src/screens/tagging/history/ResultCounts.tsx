@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useTranslation } from '../../../components/TranslationContext';
 import { ENTRY_RESULTS, type OperationCounts } from '../../../services/tagging/operation';
+import { CountSummary } from '../../shared/CountSummary';
 
 const RESULT_COLORS = {
   written: 'accent',
@@ -14,34 +13,16 @@ const RESULT_COLORS = {
 } as const;
 
 export function ResultCounts({ counts }: { counts: OperationCounts }): ReactElement {
-  const { t, formatCount } = useTranslation();
+  const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
-      {ENTRY_RESULTS.map((result) => (
-        <View
-          key={result}
-          accessible
-          role="group"
-          aria-label={t(`tagging.resultCounts.${result}`, { total: counts[result] })}
-          style={styles.cell}
-        >
-          <AppText
-            variant="title"
-            color={counts[result] > 0 ? RESULT_COLORS[result] : 'secondaryText'}
-            isNumeric
-          >
-            {formatCount(counts[result])}
-          </AppText>
-          <AppText variant="secondary" color="secondaryText">
-            {t(`tagging.results.${result}`)}
-          </AppText>
-        </View>
-      ))}
+    <Card>
+      <CountSummary
+        counts={ENTRY_RESULTS.map((result) => ({
+          label: t(`tagging.results.${result}`),
+          count: counts[result],
+          color: RESULT_COLORS[result],
+        }))}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingHorizontal: 8 },
-  cell: { flexGrow: 1, alignItems: 'center', gap: 2 },
-});

@@ -28,7 +28,7 @@ export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactEle
   const { t } = useTranslation();
   const confirm = useConfirm();
   const runAction = useRunAction();
-  const { selectRuleSet } = useSelectedRuleSet();
+  const { ruleSet: selectedRuleSet, selectRuleSet } = useSelectedRuleSet();
   const { userRuleSets, moveRuleSet, deleteRuleSet } = useAppStore('ruleSets', (state) => state);
   const [openRuleSet, setOpenRuleSet] = useState<RuleSet | null>(null);
 
@@ -97,6 +97,7 @@ export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactEle
       <ListRow
         key={ruleSet.id}
         title={getRuleSetName(t, ruleSet)}
+        subtitle={ruleSet.id === selectedRuleSet?.id && t('tagging.rules.selected')}
         trailing={<Icon name="dots-horizontal" />}
         onPress={() => setOpenRuleSet(ruleSet)}
       >

@@ -29,6 +29,13 @@ import { useNicknameNotice } from '../shared/useNicknameNotice';
 import { NicknamePreviewCard } from './NicknamePreviewCard';
 import { SuggestionList } from './SuggestionList';
 
+interface TagFormValues {
+  generatedTags: string[];
+  customText: string;
+  /** Null until the user sets the switch. */
+  skipChoice: boolean | null;
+}
+
 interface TagSettingsFormProps {
   target: NamedContact;
   onSaved: () => void;
@@ -48,22 +55,24 @@ export function TagSettingsForm({ target, onSaved }: TagSettingsFormProps): Reac
 
   const suggestions = listTagSuggestions(name);
   const presentTags = filterPresentTags(contact.nickname, state.appliedTags);
-  const { control, formState } = useForm({
+  const { control, formState } = useForm<TagFormValues>({
     defaultValues: {
       generatedTags: suggestions.map(({ tag }) => tag).filter((tag) => presentTags.includes(tag)),
       customText: state.customTags.join(' '),
-      isSkipped: true,
+      skipChoice: null,
     },
   });
   const { field: generatedTags } = useController({ control, name: 'generatedTags' });
   const { field: customText } = useController({ control, name: 'customText' });
-  const { field: isSkipped } = useController({ control, name: 'isSkipped' });
+  const { field: skipChoice } = useController({ control, name: 'skipChoice' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
+  // Editing the tags turns skipping on, because the next batch would undo the edit.
+  const isSkipped = skipChoice.value ?? (state.status === 'custom' || formState.isDirty);
   const selection: TagSelection = {
     generatedTags: generatedTags.value,
     customTags: parseCustomTags(customText.value),
-    isSkippedByBatches: isSkipped.value,
+    isSkippedByBatches: isSkipped,
   };
   const plan = planSelectedTags({ nickname: contact.nickname, state }, name, selection);
   const error = plan.isTruncated
@@ -121,8 +130,8 @@ export function TagSettingsForm({ target, onSaved }: TagSettingsFormProps): Reac
           <SwitchRow
             title={t('tagging.single.skipInBatches')}
             subtitle={t('tagging.single.skipInBatchesDetail')}
-            isOn={isSkipped.value}
-            onChange={isSkipped.onChange}
+            isOn={isSkipped}
+            onChange={skipChoice.onChange}
           />
         </RowCard>
       </ScrollContent>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { useTranslation } from '../../../components/TranslationContext';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ContactsGate } from '../../shared/ContactsGate';
-import { useNamedContact } from '../shared/useNamedContact';
+import { MissingContactState } from '../../shared/MissingContactState';
 import { TagSettingsForm } from './TagSettingsForm';
+import { useNamedContact } from './useNamedContact';
 
 export function TagSettingsScreen({
   navigation,
@@ -20,12 +20,7 @@ export function TagSettingsScreen({
   return (
     <Screen header={<StackHeader title={t('tagging.single.title')} />}>
       <ContactsGate>
-        <EmptyState
-          icon="account-off-outline"
-          title={t('tagging.single.missingTitle')}
-          message={t('errors.notFound')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
-        />
+        <MissingContactState />
       </ContactsGate>
     </Screen>
   );

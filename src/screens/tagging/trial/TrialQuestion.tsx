@@ -20,7 +20,14 @@ export function TrialQuestion({ attempt }: { attempt: TrialAttempt }): ReactElem
           <AppText color="secondaryText" isCentered>
             {t('tagging.trial.checkTitle')}
           </AppText>
-          <AppText variant="display" color="accent" isCentered isNumeric style={styles.digits}>
+          <AppText
+            variant="display"
+            color="accent"
+            isCentered
+            isNumeric
+            maxFontSizeMultiplier={1}
+            style={styles.digits}
+          >
             {getTrialDigits(target, ruleSet)}
           </AppText>
         </Card>

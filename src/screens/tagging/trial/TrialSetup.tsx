@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
@@ -17,10 +18,10 @@ import type { RuleSet } from '../../../services/tagging/ruleSet';
 import { getTrialDigits, listTrialCandidates } from '../../../services/tagging/tagTrial';
 import { useAppStore } from '../../../stores/StoresContext';
 import { ContactRow } from '../../shared/ContactRow';
-import { ContactSearchList } from '../../shared/ContactSearchList';
 import { BackupAssurance } from '../shared/BackupAssurance';
 import { getRuleSetName } from '../shared/tagLabels';
 import { NicknameDiff } from '../shared/TagLine';
+import { TrialContactPicker } from './TrialContactPicker';
 
 interface TrialSetupProps {
   ruleSet: RuleSet;
@@ -31,13 +32,13 @@ interface TrialSetupProps {
 /** The first step: choose the contact and see what will be written. */
 export function TrialSetup({ ruleSet, errorBanner, onWrite }: TrialSetupProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const entries = useAppStore('contacts', (state) => state.index.entries);
   const tagStates = useAppStore('tagging', (state) => state.tagStates);
   const isBusy = useAppStore('jobs', (state) => state.isBusy);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [isChoosing, setIsChoosing] = useState(false);
   const candidates = useMemo(() => listTrialCandidates(entries, tagStates), [entries, tagStates]);
-  const candidateContacts = useMemo(() => candidates.map(({ contact }) => contact), [candidates]);
   const target = candidates.find(({ contact }) => contact.id === chosenId) ?? candidates[0];
   const header = <StackHeader title={t('tagging.trial.title')} />;
 
@@ -48,25 +49,19 @@ export function TrialSetup({ ruleSet, errorBanner, onWrite }: TrialSetupProps): 
           icon="flask-outline"
           title={t('tagging.trial.emptyTitle')}
           message={t('tagging.trial.emptyMessage')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
   }
 
   if (isChoosing) {
-    const cancelButton = (
-      <Button variant="text" label={t('common.cancel')} onPress={() => setIsChoosing(false)} />
-    );
     return (
-      <Screen header={header} footer={cancelButton}>
-        <ContactSearchList
-          contacts={candidateContacts}
-          onPressContact={(contact) => {
-            setChosenId(contact.id);
-            setIsChoosing(false);
-          }}
-        />
-      </Screen>
+      <TrialContactPicker
+        candidates={candidates}
+        onChoose={setChosenId}
+        onClose={() => setIsChoosing(false)}
+      />
     );
   }
 

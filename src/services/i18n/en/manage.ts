@@ -7,6 +7,9 @@ export const manage = {
   },
   allTaggedTitle: 'Everyone is tagged',
   nothingToTagTitle: 'No contacts to tag',
+  importContacts: 'Import contacts',
+  tagsExplanation:
+    'Tags add initials to nicknames, so your phone’s own dialer may find people by name.',
   taggedProgress: '%{tagged} of %{total} tagged',
   tagPending: { one: 'Tag 1 contact', other: 'Tag %{count} contacts' },
   tagsSection: 'Tags',

@@ -8,6 +8,8 @@ export const nicknameBackups = {
       one: '1 nickname was edited after its backup.',
       other: '%{count} nicknames were edited after their backup.',
     },
+    conflictHint:
+      'Keeping an edit removes only Ninekey’s tags. The exact original replaces the edit.',
     emptyTitle: 'No backups yet',
     emptyMessage:
       'Each nickname is backed up before its first change. Reinstalled Ninekey? Import your backup file.',
@@ -26,9 +28,10 @@ export const nicknameBackups = {
     export: 'Export backup file',
     import: 'Import backup file',
     importedTitle: { one: '1 backup imported', other: '%{count} backups imported' },
+    nothingImportedTitle: 'No new backups',
     importedMessage: 'No nickname changes until you restore it.',
     existing: 'Already backed up',
-    unmatched: 'No match, or more than one',
+    unmatched: 'No single matching contact',
     failedTitle: 'This file can’t be imported',
     invalid: 'It is not a Ninekey backup file, or it is damaged. Nothing was changed.',
     tooLarge: 'A backup file is at most %{megabytes} MB. Nothing was changed.',

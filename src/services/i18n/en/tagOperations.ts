@@ -25,7 +25,7 @@ export const tagOperations = {
     failed: '%{total} failed',
   },
   reasons: {
-    customTags: 'Has its own Tag settings.',
+    customTags: 'Set to be skipped in its Tag settings.',
     nothingToTag: 'The name gives no tags.',
     notFound: 'No longer in your address book.',
     editedLater: 'The nickname was edited since, so it was left as it is.',
@@ -42,7 +42,10 @@ export const tagOperations = {
     unchanged: 'No nickname changed',
     stopped: 'Stopped',
     failed: { one: '1 contact needs attention', other: '%{count} contacts need attention' },
-    remaining: { one: '1 contact was not reached.', other: '%{count} contacts were not reached.' },
+    remaining: {
+      one: '1 contact was not reached. Run it again to finish.',
+      other: '%{count} contacts were not reached. Run it again to finish.',
+    },
     undoHint: 'You can undo this in Operation History.',
     problems: 'Failed and skipped',
     viewChanges: 'View changes',

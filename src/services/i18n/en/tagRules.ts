@@ -1,10 +1,10 @@
 export const tagRules = {
   modes: { letters: 'Letters', digits: 'Digits', combo: 'Combo', custom: 'Custom' },
   modeDescriptions: {
-    letters: 'Adds initials to each nickname. What you already wrote there stays.',
-    digits: 'Adds the keypad digits of the initials. What you already wrote there stays.',
-    combo: 'Adds initials, full name and given name. What you already wrote stays.',
-    custom: 'Adds the tags of one of your rule sets. What you already wrote there stays.',
+    letters: 'Adds the initials of the name to each nickname. Your own words stay.',
+    digits: 'Adds the keypad digits of the initials. Your own words stay.',
+    combo: 'Adds initials, full name and given name. Your own words stay.',
+    custom: 'Adds the tags of one of your rule sets. Your own words stay.',
   },
   components: {
     initials: 'Initials',
@@ -27,6 +27,7 @@ export const tagRules = {
     copy: 'Make a copy',
     copyName: '%{name} copy',
     edit: 'Edit or rename',
+    selected: 'Selected in Batch Write',
     use: 'Use in Batch Write',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -42,7 +43,7 @@ export const tagRules = {
     example: 'Example',
     noTags: 'No tags',
     included: 'Tags, in order',
-    includedFootnote: 'If a nickname runs out of room, earlier tags come first.',
+    includedFootnote: 'If space runs out, the last tags are left out.',
     available: 'Add tags',
     customDetail: 'Typed in a contact’s Tag settings',
     add: 'Add %{name}',

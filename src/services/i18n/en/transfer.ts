@@ -55,8 +55,7 @@ export const transfer = {
     importContacts: { one: 'Import 1 contact', other: 'Import %{count} contacts' },
     updateContacts: { one: 'Update 1 contact', other: 'Update %{count} contacts' },
     sameName: 'Same name',
-    footnote:
-      'Details that Ninekey has no field for, such as chat accounts, anniversaries or a second company, are not imported.',
+    footnote: 'Extras such as chat accounts, anniversaries or a second company are not imported.',
   },
   notices: {
     lostNotes: {

@@ -1,10 +1,10 @@
 export const access = {
   welcomeTitle: '按两下，就找到人',
-  welcomeMessage: '九键拨号需要访问通讯录，才能搜索联系人和写入标签。',
-  searchTitle: '在拨号盘上输入姓名',
+  welcomeMessage: '下一步，请允许九键拨号访问通讯录。',
+  searchTitle: '用拨号盘搜姓名',
   searchMessage: '首字母、全拼、英文名或部分号码都可以。',
   tagTitle: '写入搜索标签，随时撤销',
-  tagMessage: '标签写在昵称里，原昵称会先备份。',
+  tagMessage: '标签写在昵称里，供支持昵称搜索的系统拨号盘使用。',
   privacyTitle: '一切都在本机完成',
   privacyMessage: '无需账号，不联网，不收集数据。',
   deniedTitle: '通讯录权限未开启',
@@ -13,5 +13,5 @@ export const access = {
   limitedAction: '更改',
   loading: '正在读取联系人…',
   loadFailedTitle: '无法读取联系人',
-  loadFailedMessage: '通讯录没有响应，没有任何内容被改动。',
+  loadFailedMessage: '通讯录没有响应，联系人没有任何改动。',
 };

@@ -10,7 +10,7 @@ export const settings = {
   background: '背景',
   backgroundColor: '纯色',
   backgroundImage: '照片',
-  backgroundImageHint: '照片会被淡化，以保证文字清晰。它只保存在本机。',
+  backgroundImageHint: '照片会淡化显示，保证文字清晰，且只保存在本机。',
   chooseImage: '选择照片',
   changeImage: '换一张照片',
   removeImage: '移除照片',
@@ -41,7 +41,7 @@ export const settings = {
   version: '版本 %{version}',
   privacy: '隐私',
   privacyStatement:
-    '九键拨号从不联网，没有账号、广告和数据统计。联系人、通话记录和名片照片都在本机处理，只有你亲自分享的文件才会离开手机。',
+    '九键拨号从不联网，没有账号和广告，也不收集数据。联系人、通话记录和名片照片都在本机处理，只有你亲自分享的文件才会离开手机。',
   privacySync: '标签写在昵称中，因此会随通讯录同步到你的账户。',
   credits: '数据来源与致谢',
   creditUses: {

@@ -13,7 +13,7 @@ export const transfer = {
     chooseFile: '选择文件',
     allContacts: '全部联系人',
     nothingToExport: '还没有可导出的联系人。',
-    exportFootnote: '如果只想导出一部分人，请在“联系人”页选中他们。',
+    exportFootnote: '如果只想导出一部分人，请到“联系人”页多选后导出。',
   },
   chooseAnotherFile: '选择其他文件',
   failures: {
@@ -57,7 +57,7 @@ export const transfer = {
     lostNotes: {
       other: '当前版本无法保存备注，%{count} 位联系人的备注不会导入。如果还需要，请保留这个文件。',
     },
-    limitedAccess: '九键拨号只能看到部分联系人，可能会重复添加你已有的人。',
+    limitedAccess: '九键拨号只能看到部分联系人，可能会重复添加已有的联系人。',
     namesakes: {
       other:
         '%{count} 位联系人与现有联系人同名，但资料不同。他们会单独添加，之后可在“重复联系人”中合并。',
@@ -68,7 +68,7 @@ export const transfer = {
   summary: {
     completed: '导入完成',
     stopped: '导入已停止',
-    resume: '再次导入同一个文件即可添加其余的人，不会重复添加。',
+    resume: '再次导入同一个文件即可添加其余联系人，不会重复添加。',
     updated: { other: '已为 %{count} 位已有的联系人补上头像或分组。' },
     accessLost: '九键拨号已无法访问通讯录，导入已停止。',
     reviewDuplicates: '查看重复联系人',
