@@ -10,6 +10,7 @@ import {
 } from '../../dev/browserTests/contactSteps';
 import { test } from '../../dev/browserTests/previewTest';
 import { setReadOnlyContacts } from '../../dev/browserTests/taggingSteps';
+import { exportContacts, readDownload } from '../../dev/browserTests/transferSteps';
 
 async function saveContact(app) {
   await app.pressButton('Save');
@@ -67,10 +68,12 @@ test.describe('Details', () => {
     ).toBeVisible();
   });
 
-  test('shares the contact through Export', async ({ app }) => {
+  test('shares a file that holds only this contact', async ({ app }) => {
     await app.pressButton('Share contact');
 
-    await expect(app.page.getByRole('button', { name: /^Export/ })).toContainText('1 contact');
+    const text = await readDownload(await exportContacts(app, 1));
+
+    expect(text.match(/^FN:.*/gm)).toEqual(['FN:Zack Taylor']);
   });
 
   test('passes the chosen number to quick dial', async ({ app }) => {
@@ -155,7 +158,7 @@ test.describe('Editor', () => {
 
     await app.pressButton('Save');
 
-    await expect(app.getText('Enter an email like name@example.com.')).toBeInViewport();
+    await expect(app.getText('Enter an email like name@example.com.')).toBeInViewport({ ratio: 1 });
     expect((await app.readContact('zack')).emails[0].address).toBe('zack@example.com');
   });
 
@@ -230,7 +233,7 @@ test.describe('Recycle Bin', () => {
     await deleteContact(app, 'Zack Taylor');
     await app.openManageEntry('Recycle Bin');
 
-    await app.pressButton('Empty');
+    await app.pressButton('Empty bin');
     await expect(app.getText('Delete 2 contacts forever?')).toBeVisible();
     await app.pressButton('Delete forever');
 

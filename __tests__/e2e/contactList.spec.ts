@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../../dev/browserTests/previewTest';
+import { exportContacts, readDownload } from '../../dev/browserTests/transferSteps';
 
 test.beforeEach(async ({ app }) => {
   await app.open();
@@ -28,6 +29,15 @@ test('dragging the index scrolls to a section', async ({ app, page }) => {
   await page.mouse.up();
 
   await expect(app.getRow('Zack Taylor')).toBeInViewport();
+});
+
+test('pressing the Contacts tab again scrolls to the top', async ({ app, page }) => {
+  await page.getByRole('slider').click();
+  await expect(app.getRow('Aaron').first()).not.toBeInViewport();
+
+  await app.openTab('contacts');
+
+  await expect(app.getRow('Aaron').first()).toBeInViewport();
 });
 
 test('a group chip filters the list', async ({ app }) => {
@@ -82,11 +92,12 @@ test.describe('with all Suppliers selected', () => {
     await expect(app.getText('This group is empty')).toBeVisible();
   });
 
-  test('Export opens with their count', async ({ app, page }) => {
+  test('Export writes exactly those contacts', async ({ app }) => {
     await app.pressButton('Export');
 
-    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
-    await expect(app.getText('2 contacts').first()).toBeVisible();
+    const text = await readDownload(await exportContacts(app, 2));
+
+    expect(text.match(/^FN:.*/gm)).toEqual(['FN:Ben Okafor', 'FN:张山']);
   });
 
   test('the back button ends the selection', async ({ page }) => {

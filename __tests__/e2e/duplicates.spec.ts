@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { delayAddressBook } from '../../dev/browserTests/addressBookSteps';
 import {
-  delayDeletes,
   getGroup,
   mergeGroup,
   openDuplicatesWith,
@@ -109,7 +109,7 @@ test('"Merge all" leaves out namesakes', async ({ app }) => {
 
 test('"Merge all" stops after the current group when cancelled', async ({ app }) => {
   await openDuplicatesWith(app, [...ANN_PAIR, ...BOB_PAIR]);
-  await delayDeletes(app, 3000);
+  await delayAddressBook(app, 'deleteContact', 3000);
   await startMergeAll(app);
   await expect(app.getText('Merging contacts')).toBeVisible();
 

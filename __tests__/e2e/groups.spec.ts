@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from '../../dev/browserTests/previewTest';
+import { exportContacts, readDownload } from '../../dev/browserTests/transferSteps';
 
 test.beforeEach(async ({ app }) => {
   await app.open();
@@ -42,6 +43,16 @@ test('a group can be renamed', async ({ app, page }) => {
   await saveGroupName(app, 'Customers');
 
   await expect(page.getByRole('heading', { name: 'Customers' })).toBeVisible();
+});
+
+test('a group can be exported', async ({ app }) => {
+  await app.getRow('Suppliers').click();
+  await app.pressButton('More');
+  await app.pressButton('Export group');
+
+  const text = await readDownload(await exportContacts(app, 2));
+
+  expect(text.match(/^FN:.*/gm)).toEqual(['FN:Ben Okafor', 'FN:张山']);
 });
 
 test('a removed member returns with Undo', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { addContacts } from '../../dev/browserTests/duplicatesSteps';
+import { addContacts } from '../../dev/browserTests/addressBookSteps';
 import { test } from '../../dev/browserTests/previewTest';
 import { createPerson } from '../support/createPerson';
 

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { delayAddressBook } from '../../dev/browserTests/addressBookSteps';
 import { test } from '../../dev/browserTests/previewTest';
 import {
   cancelJob,
   chooseImportFile,
   createNumberedCards,
-  delayAddressBook,
   exportContacts,
   openImportExport,
   readDownload,

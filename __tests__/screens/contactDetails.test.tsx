@@ -130,6 +130,14 @@ describe('deleting', () => {
     expect(await listGivenNames(environment)).toEqual(['Anna', 'Zack']);
   });
 
+  test('the confirmation says that unshown details cannot be restored', async () => {
+    await openDetails(await createEnvironment());
+
+    await pressControl('Delete contact');
+
+    expect(screen.getByText(/Details that Ninekey doesn’t show/)).toBeOnTheScreen();
+  });
+
   test('the confirmation names the loss of notes that cannot be read', async () => {
     const environment = await createEnvironment();
     environment.addressBook.supportsNotes = false;

@@ -34,9 +34,7 @@ export async function chooseCardPhotos(app: PreviewPage, cards: CardContent[]): 
   }
   await photoPage.close();
 
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.t('cardScan.choosePhotos'));
-  await (await fileChooser).setFiles(files);
+  await app.chooseFiles(app.t('cardScan.choosePhotos'), files);
 }
 
 export async function waitForDraft(app: PreviewPage, title: string): Promise<Locator> {

@@ -15,7 +15,7 @@ export function getRowInput(
   list: 'phones' | 'emails' | 'websites',
   position: number,
 ): Locator {
-  return getInput(app, app.t('editor.rowName', { name: app.t(`editor.${list}.name`), position }));
+  return getInput(app, app.t('editor.rowName', { name: app.t(`fields.${list}`), position }));
 }
 
 export async function openEditor(app: PreviewPage, name: string): Promise<void> {
@@ -29,10 +29,8 @@ export async function openNewContactEditor(app: PreviewPage): Promise<void> {
 }
 
 /** Chooses a photo from the open photo sheet. */
-export async function choosePhoto(app: PreviewPage, optionLabel: string): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(optionLabel);
-  await (await fileChooser).setFiles(PHOTO_PATH);
+export function choosePhoto(app: PreviewPage, optionLabel: string): Promise<void> {
+  return app.chooseFiles(optionLabel, PHOTO_PATH);
 }
 
 /** Deletes a contact from its Details. */
@@ -41,8 +39,4 @@ export async function deleteContact(app: PreviewPage, name: string): Promise<voi
   await app.pressButton(app.t('details.deleteContact'));
   await app.pressButton(app.t('common.delete'));
   await app.getText(app.t('recycleBin.deleted', { count: 1 })).waitFor();
-}
-
-export function deleteOutsideApp(app: PreviewPage, contactId: string): Promise<void> {
-  return app.page.evaluate((id) => window.preview.addressBook.deleteContact(id), contactId);
 }

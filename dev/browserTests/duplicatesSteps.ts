@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { createContact, type Contact } from '../../src/services/contacts/contact';
+import type { Contact } from '../../src/services/contacts/contact';
+import { addContacts } from './addressBookSteps';
 import type { PreviewOptions, PreviewPage } from './PreviewPage';
 
 /** Opens Duplicates on the demo contacts. */
@@ -17,13 +18,6 @@ export async function openDuplicatesWith(
 ): Promise<void> {
   await openDuplicates(app, { ...options, scenario: 'empty' });
   await addContacts(app, contacts);
-}
-
-/** Adds contacts from outside the app. They get the ids `contact-1`, `contact-2` and so on. */
-export function addContacts(app: PreviewPage, contacts: Partial<Contact>[]): Promise<void> {
-  return app.page.evaluate(async (newContacts) => {
-    for (const contact of newContacts) await window.preview.addressBook.addContact(contact);
-  }, contacts.map(createContact));
 }
 
 export function getGroup(app: PreviewPage, memberName: string): Locator {
@@ -47,18 +41,6 @@ export async function mergeGroup(
 export async function startMergeAll(app: PreviewPage): Promise<void> {
   await app.getRow(app.t('duplicates.mergeAll.confirm')).click();
   await app.pressButton(app.t('duplicates.mergeAll.confirm'));
-}
-
-/** Slows each delete down, so that a job lasts long enough to be seen and cancelled. */
-export function delayDeletes(app: PreviewPage, delayMs: number): Promise<void> {
-  return app.page.evaluate((timeoutMs) => {
-    const { addressBook } = window.preview;
-    const deleteContact = addressBook.deleteContact.bind(addressBook);
-    addressBook.deleteContact = async (contactId) => {
-      await new Promise((resolve) => setTimeout(resolve, timeoutMs));
-      return deleteContact(contactId);
-    };
-  }, delayMs);
 }
 
 /** Opens the newest merge in Operation History. */

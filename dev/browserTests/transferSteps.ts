@@ -27,21 +27,6 @@ export async function readDownload(download: Download): Promise<string> {
   return readFile(await download.path(), 'utf8');
 }
 
-/** Delays an address book method, so that its job lasts long enough to see and to cancel. */
-export async function delayAddressBook(
-  app: PreviewPage,
-  methodName: 'addContact' | 'readPhoto',
-): Promise<void> {
-  await app.page.evaluate((name) => {
-    const { addressBook } = window.preview;
-    const method = addressBook[name].bind(addressBook) as (argument: unknown) => Promise<never>;
-    addressBook[name] = async (argument: unknown) => {
-      await new Promise((resolve) => setTimeout(resolve, 50));
-      return method(argument);
-    };
-  }, methodName);
-}
-
 export async function cancelJob(app: PreviewPage): Promise<void> {
   await expect(app.getSheet().getByText(/^[1-9]/)).toBeVisible();
   await app.pressButton(app.t('common.cancel'));

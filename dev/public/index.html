@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none !important;
       }
+      /* A browser has no on-screen keyboard, so ScrollContent's clearance for an error line is set here. */
+      input {
+        scroll-margin-bottom: 48px;
+      }
       /* A phone-sized frame on wide windows. */
       @media (min-width: 520px) {
         html {

@@ -1,6 +1,10 @@
 import {
-  deleteContact,
+  delayAddressBook,
   deleteOutsideApp,
+  failAddressBook,
+} from '../../browserTests/addressBookSteps';
+import {
+  deleteContact,
   getInput,
   getRowInput,
   openEditor,
@@ -30,6 +34,9 @@ test('details with every field', async ({ app, capture }) => {
   await capture('details');
   await app.getRow(app.t('details.deleteContact')).scrollIntoViewIfNeeded();
   await capture('details-options');
+  await app.getRow(app.t('details.groups')).click();
+  await capture('details-groups');
+  await app.pressButton(app.t('common.done'));
   await app.pressButton(app.t('details.copyDetail'));
   await capture('details-copy');
 });
@@ -44,14 +51,26 @@ test('details with tags and calls', async ({ app, capture }) => {
   await capture('details-tags-and-calls');
 });
 
+test('unreadable contact', async ({ app, capture }) => {
+  await app.open();
+  await failAddressBook(app, 'readContact');
+  await app.openContact('Zack Taylor');
+  await capture('details-read-error');
+  await app.pressButton(app.t('common.edit'));
+  await capture('editor-read-error');
+  await delayAddressBook(app, 'readContact', 10_000);
+  await app.pressButton(app.t('common.retry'));
+  await capture('editor-loading');
+});
+
 test('new contact', async ({ app, capture }) => {
   await app.open({ camera: 'denied' });
   await openNewContactEditor(app);
   await capture('editor-new');
   await app.pressButton(app.t('common.save'));
   await capture('editor-required');
-  await getInput(app, app.t('editor.fields.familyName')).fill('曾');
-  await getInput(app, app.t('editor.fields.givenName')).fill('小平');
+  await getInput(app, app.t('fields.familyName')).fill('曾');
+  await getInput(app, app.t('fields.givenName')).fill('小平');
   await capture('editor-spelling');
   await app.pressButton(app.t('editor.addBirthday'));
   await capture('editor-birthday');
@@ -65,15 +84,15 @@ test('existing contact', async ({ app, capture }) => {
   await openEditor(app, 'Zack Taylor');
   await capture('editor');
   await getRowInput(app, 'emails', 1).fill('zack@');
-  await getInput(app, app.t('editor.fields.givenName')).focus();
+  await getInput(app, app.t('fields.givenName')).focus();
   await app.pressButton(app.t('common.save'));
   await capture('editor-invalid-email');
   await getRowInput(app, 'emails', 1).fill('zack@harbor.example.com');
   await setReadOnlyContacts(app, ['zack']);
   await app.pressButton(app.t('common.save'));
-  await getInput(app, app.t('editor.fields.note')).scrollIntoViewIfNeeded();
+  await getInput(app, app.t('fields.note')).scrollIntoViewIfNeeded();
   await capture('editor-save-failed');
-  const row = app.t('editor.rowName', { name: app.t('editor.phones.name'), position: 1 });
+  const row = app.t('editor.rowName', { name: app.t('fields.phones'), position: 1 });
   await app.pressButton(app.t('editor.changeLabel', { row, label: app.t('labels.mobile') }));
   await capture('editor-label');
 });

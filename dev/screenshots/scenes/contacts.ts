@@ -1,3 +1,4 @@
+import { delayAddressBook, failAddressBook } from '../../browserTests/addressBookSteps';
 import { test } from '../sceneTest';
 
 test('contact list', async ({ app, page, capture }) => {
@@ -27,6 +28,17 @@ for (const scenario of ['empty', 'limited'] as const) {
     await capture(`manage-${scenario}`);
   });
 }
+
+test('unreadable address book', async ({ app, capture }) => {
+  await app.open({ scenario: 'denied' });
+  await failAddressBook(app, 'listContacts');
+  await app.pressButton(app.t('common.openSettings'));
+  await app.openTab('contacts');
+  await capture('contacts-read-error');
+  await delayAddressBook(app, 'listContacts', 10_000);
+  await app.pressButton(app.t('common.retry'));
+  await capture('contacts-loading');
+});
 
 test('groups', async ({ app, page, capture }) => {
   await app.open();

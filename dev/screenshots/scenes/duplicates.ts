@@ -1,14 +1,16 @@
 import { expect } from '@playwright/test';
 
 import type { Contact } from '../../../src/services/contacts/contact';
+import { RETENTION_DAYS } from '../../../src/services/contacts/recycleBinRetention';
+import { delayAddressBook, failAddressBook } from '../../browserTests/addressBookSteps';
 import {
-  delayDeletes,
   getGroup,
   mergeGroup,
   openDuplicates,
   openDuplicatesWith,
   openLatestMerge,
   openReview,
+  startMergeAll,
 } from '../../browserTests/duplicatesSteps';
 import { test } from '../sceneTest';
 
@@ -45,7 +47,7 @@ test('list and merge all', async ({ app, capture }) => {
   await capture('duplicates-merge-all-confirm');
 
   await app.page.evaluate(() => window.preview.addressBook.readOnlyIds.add('ben'));
-  await delayDeletes(app, 1500);
+  await delayAddressBook(app, 'deleteContact', 1500);
   await app.pressButton(app.t('duplicates.mergeAll.confirm'));
   await capture('duplicates-merge-all-progress');
   await app.pressButton(app.t('common.cancel'));
@@ -60,7 +62,7 @@ test('review', async ({ app, capture }) => {
 
   await openReview(app, '王涛');
   await capture('merge-review');
-  await app.getText(app.t('duplicates.binLimits')).scrollIntoViewIfNeeded();
+  await app.getText(app.t('recycleBin.notRestorable')).scrollIntoViewIfNeeded();
   await capture('merge-review-conflicts');
   await app.pressButton(app.t('duplicates.review.changeKept'));
   await capture('merge-review-kept');
@@ -72,9 +74,19 @@ test('review without notes, and unreadable', async ({ app, capture }) => {
   await capture('merge-review-notes');
 
   await app.pressButton(app.t('common.back'));
-  await app.page.evaluate(() => window.preview.addressBook.state.contacts.delete('benDuplicate'));
+  await failAddressBook(app, 'readContact');
   await openReview(app, 'Ben Okafor');
   await capture('merge-review-error');
+  await delayAddressBook(app, 'readContact', 10_000);
+  await app.pressButton(app.t('common.retry'));
+  await capture('merge-review-loading');
+});
+
+test('merge all, finished', async ({ app, capture }) => {
+  await openDuplicates(app);
+  await startMergeAll(app);
+  await expect(app.getText(app.t('duplicates.mergeAll.finishedTitle'))).toBeVisible();
+  await capture('duplicates-merge-all-finished');
 });
 
 test('empty', async ({ app, capture }) => {
@@ -90,7 +102,9 @@ test('details', async ({ app, capture }) => {
   await app.relaunch();
   await openLatestMerge(app, '王涛');
   await capture('merge-details');
-  await app.getText(app.t('duplicates.result.conflictsFootnote')).scrollIntoViewIfNeeded();
+  await app
+    .getText(app.t('duplicates.result.conflictsFootnote', { days: RETENTION_DAYS }))
+    .scrollIntoViewIfNeeded();
   await capture('merge-details-conflicts');
 
   await app.pressButton(app.t('duplicates.details.undo'));

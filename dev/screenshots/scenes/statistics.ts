@@ -1,4 +1,4 @@
-import { addContacts } from '../../browserTests/duplicatesSteps';
+import { addContacts } from '../../browserTests/addressBookSteps';
 import { test } from '../sceneTest';
 
 test('charts', async ({ app, capture }) => {

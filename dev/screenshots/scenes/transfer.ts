@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { delayAddressBook } from '../../browserTests/addressBookSteps';
 import {
   cancelJob,
   chooseImportFile,
   createNumberedCards,
-  delayAddressBook,
   exportContacts,
   openImportExport,
 } from '../../browserTests/transferSteps';

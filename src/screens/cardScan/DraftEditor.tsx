@@ -12,9 +12,10 @@ import { useTranslation } from '../../components/TranslationContext';
 import type { ScanDraft } from '../../services/cardScan/scanDraft';
 import type { ContactFormValues } from '../../services/contacts/contactForm';
 import { useAppStore, useStores } from '../../stores/StoresContext';
-import { FocusNextContext, getRowInputNames, type InputName } from '../editor/fieldOrder';
+import { getRowInputNames, type InputName } from '../editor/fieldOrder';
 import { FormField } from '../editor/FormField';
 import { RowListCard } from '../editor/RowListCard';
+import { InputOrderContext } from '../editor/useFocusNextInput';
 import { useRunAction } from '../shared/useRunAction';
 import { CardPhoto } from './CardPhoto';
 import { DraftWarning } from './DraftWarning';
@@ -34,15 +35,8 @@ export function DraftEditor({ draft, header, onSaved }: DraftEditorProps): React
   const form = useDraftForm(draft);
   const isBusy = useAppStore('jobs', (state) => state.isBusy);
 
-  function focusNextInput(name: InputName): void {
-    const names: InputName[] = [
-      'givenName',
-      'company',
-      ...getRowInputNames(form.getValues(), language),
-    ];
-    const nextName = names[names.indexOf(name) + 1];
-    if (nextName) form.setFocus(nextName);
-    else Keyboard.dismiss();
+  function getInputNames(): InputName[] {
+    return ['givenName', 'company', ...getRowInputNames(form.getValues(), language)];
   }
 
   function confirmDuplicate(): Promise<boolean> {
@@ -82,14 +76,14 @@ export function DraftEditor({ draft, header, onSaved }: DraftEditorProps): React
         <CardPhoto imageKey={draft.imageKey} />
         <DraftWarning draft={draft} />
         <FormProvider {...form}>
-          <FocusNextContext value={focusNextInput}>
+          <InputOrderContext value={getInputNames}>
             <Card>
-              <FormField name="givenName" label={t('cardScan.name')} />
-              <FormField name="company" label={t('editor.fields.company')} />
+              <FormField name="givenName" label={t('fields.name')} />
+              <FormField name="company" label={t('fields.company')} />
             </Card>
             <RowListCard list="phones" />
             <RowListCard list="emails" />
-          </FocusNextContext>
+          </InputOrderContext>
         </FormProvider>
       </ScrollContent>
     </Screen>

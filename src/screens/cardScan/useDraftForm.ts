@@ -1,15 +1,12 @@
 import { useEffect } from 'react';
-import { set, useForm, type FieldErrors, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { DraftFields } from '../../services/cardScan/draftFields';
 import type { ScanDraft } from '../../services/cardScan/scanDraft';
 import { createContact } from '../../services/contacts/contact';
-import {
-  contactFormSchema,
-  toContactFormValues,
-  type ContactFormValues,
-} from '../../services/contacts/contactForm';
+import { toContactFormValues, type ContactFormValues } from '../../services/contacts/contactForm';
 import { useAppStore } from '../../stores/StoresContext';
+import { resolveContactForm } from '../editor/resolveContactForm';
 import { useRunAction } from '../shared/useRunAction';
 
 // The draft uses the contact editor's form values, so that it can use that editor's fields and
@@ -28,19 +25,11 @@ export function fromFormValues({
   return { name: givenName, company, phones, emails };
 }
 
-const resolveDraftForm: Resolver<ContactFormValues> = (values) => {
-  const issues = contactFormSchema.safeParse(values).error?.issues;
-  if (!issues) return { values, errors: {} };
-  const errors: FieldErrors<ContactFormValues> = {};
-  for (const issue of issues) set(errors, issue.path.join('.'), { message: issue.message });
-  return { values: {}, errors };
-};
-
 /** A form that stores every change in the draft, so leaving the screen loses nothing. */
 export function useDraftForm({ id, fields }: ScanDraft): UseFormReturn<ContactFormValues> {
   const runAction = useRunAction();
   const editDraft = useAppStore('cardScan', (state) => state.editDraft);
-  const form = useForm({ defaultValues: toFormValues(fields), resolver: resolveDraftForm });
+  const form = useForm({ defaultValues: toFormValues(fields), resolver: resolveContactForm });
 
   useEffect(
     () =>

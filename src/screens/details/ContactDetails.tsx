@@ -24,7 +24,8 @@ interface ContactDetailsProps {
 export function ContactDetails({ contact, onDelete }: ContactDetailsProps): ReactElement {
   const { t } = useTranslation();
   const revision = useAppStore('contacts', (state) => state.revision);
-  const { status, record, retry } = useContactRecord(contact.id, revision);
+  const result = useContactRecord(contact.id, revision);
+  const record = result.status === 'ready' ? result.value : null;
   const { headingItems, channelItems, otherItems } = useDetailItems(
     contact,
     record?.contact.birthday ?? null,
@@ -34,11 +35,11 @@ export function ContactDetails({ contact, onDelete }: ContactDetailsProps): Reac
     <ScrollContent>
       <ContactHeading contact={contact} photoUri={record?.contact.imageUri} />
       <QuickActions contact={contact} />
-      {status === 'error' && (
+      {result.status === 'error' && (
         <Banner
           tone="warning"
           message={t('details.partlyLoaded')}
-          action={{ label: t('common.retry'), onPress: retry }}
+          action={{ label: t('common.retry'), onPress: result.retry }}
         />
       )}
       <DetailCard items={channelItems} />

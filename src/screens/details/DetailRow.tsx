@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { DetailIcon } from './DetailIcon';
 import { useCopyText } from './useCopyText';
 import type { DetailItem } from './useDetailItems';
 
@@ -12,7 +12,7 @@ export function DetailRow({ item }: { item: DetailItem }): ReactElement {
   return (
     <ListRow
       aria-label={item.accessibilityLabel}
-      leading={<Icon name={item.icon} size={22} />}
+      leading={<DetailIcon name={item.icon} />}
       title={item.value}
       subtitle={item.description}
       action={item.secondaryAction && <IconButton {...item.secondaryAction} />}

@@ -10,6 +10,7 @@ import { useTranslation } from '../../components/TranslationContext';
 import type { ContactSummary } from '../../services/contacts/contact';
 import { filterPresentTags } from '../../services/tagging/nicknameText';
 import { getUserNickname } from '../../services/tagging/userNickname';
+import { DetailIcon } from './DetailIcon';
 import { useCopyText } from './useCopyText';
 
 interface NicknameCardProps {
@@ -29,7 +30,7 @@ export function NicknameCard({ contact, appliedTags }: NicknameCardProps): React
   return (
     <RowCard>
       <ListRow
-        leading={<Icon name="tag-outline" size={22} />}
+        leading={<DetailIcon name="tag-outline" />}
         title={userNickname ?? t(tags.length > 0 ? 'details.searchTags' : 'details.addTags')}
         subtitle={userNickname && t('details.nicknameAndTags')}
         trailing={<Icon name="chevron-right" size={20} />}

@@ -63,21 +63,21 @@ export function useDetailItems(contact: ContactSummary, birthday: Birthday | nul
 
   return {
     headingItems: omitBlankItems([
-      { icon: 'account-outline', value: formatFullName(contact), description: t('details.name') },
+      { icon: 'account-outline', value: formatFullName(contact), description: t('fields.name') },
       {
         icon: 'alphabetical-variant',
         value: formatSpelling(contact),
-        description: t('details.spelling'),
+        description: t('fields.spelling'),
       },
       {
         icon: 'tag-outline',
         value: contact.nickname ?? '',
-        description: t('editor.fields.nickname'),
+        description: t('fields.nickname'),
       },
       ...(['company', 'department', 'jobTitle'] as const).map((field): DetailItem => ({
         icon: 'briefcase-outline',
         value: contact[field],
-        description: t(`editor.fields.${field}`),
+        description: t(`fields.${field}`),
       })),
     ]),
     channelItems: omitBlankItems([
@@ -104,9 +104,9 @@ export function useDetailItems(contact: ContactSummary, birthday: Birthday | nul
       {
         icon: 'cake-variant-outline',
         value: birthday ? formatBirthday(birthday) : '',
-        description: t('editor.birthday'),
+        description: t('fields.birthday'),
       },
-      { icon: 'note-text-outline', value: contact.note, description: t('editor.fields.note') },
+      { icon: 'note-text-outline', value: contact.note, description: t('fields.note') },
     ]),
   };
 }

@@ -34,7 +34,7 @@ export function DuplicatesScreen(): ReactElement {
       !addressBook.supportsNotes && t('duplicates.notesLost'),
       t('duplicates.mergeAll.confirmMessage', { count: removedCount }),
       leftOutCount > 0 && t('duplicates.mergeAll.leftOut', { count: leftOutCount }),
-      t('duplicates.binLimits'),
+      t('recycleBin.notRestorable'),
     ];
     const isConfirmed = await confirm({
       title: t('duplicates.mergeAll.confirmTitle', { count: certainGroups.length }),

@@ -6,6 +6,7 @@ import { useTranslation } from '../../components/TranslationContext';
 import type { ContactSummary } from '../../services/contacts/contact';
 import { useAppStore } from '../../stores/StoresContext';
 import { ContactRow } from '../shared/ContactRow';
+import { DETAIL_SEPARATOR } from '../shared/useNumberText';
 import { describeMember } from './describeMember';
 
 interface MemberRowProps {
@@ -32,7 +33,7 @@ export function MemberRow({ contact, isKept, ...rowProps }: MemberRowProps): Rea
     >
       {otherDetails.length > 0 && (
         <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
-          {otherDetails.join(' · ')}
+          {otherDetails.join(DETAIL_SEPARATOR)}
         </AppText>
       )}
     </ContactRow>

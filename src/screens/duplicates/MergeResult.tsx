@@ -11,6 +11,7 @@ import { Section } from '../../components/Section';
 import { SCREEN_MARGIN } from '../../components/theme/metrics';
 import { useTranslation } from '../../components/TranslationContext';
 import type { Contact } from '../../services/contacts/contact';
+import { RETENTION_DAYS } from '../../services/contacts/recycleBinRetention';
 import type { MergeConflict } from '../../services/duplicates/mergePlan';
 import { getAvatarInitials } from '../../services/names/avatarInitials';
 import { getContactTitle, getDisplayName } from '../../services/names/displayName';
@@ -78,14 +79,14 @@ export function ConflictList({
   return (
     <Section
       title={t('duplicates.result.conflicts')}
-      footnote={t('duplicates.result.conflictsFootnote')}
+      footnote={t('duplicates.result.conflictsFootnote', { days: RETENTION_DAYS })}
     >
       <RowCard>
         {conflicts.map((conflict, index) => (
           <ListRow
             key={index}
             title={formatConflict(conflict)}
-            subtitle={t(`duplicates.fields.${conflict.field}`)}
+            subtitle={t(`fields.${conflict.field}`)}
             trailing={<Icon name="alert-outline" size={20} color="warning" />}
           />
         ))}

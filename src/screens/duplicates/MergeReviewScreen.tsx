@@ -11,8 +11,10 @@ import { Section } from '../../components/Section';
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
 import type { StackScreenProps } from '../../navigation/routes';
+import { hasErrorCode } from '../../services/platform/addressBook';
 import { useAppStore, useServices, useStores } from '../../stores/StoresContext';
 import { AsyncContent, useAsyncResult } from '../shared/AsyncContent';
+import { MissingContactState } from '../shared/MissingContactState';
 import { useRunAction } from '../shared/useRunAction';
 import { MemberPicker } from './MemberPicker';
 import { ConflictList, MergeResult } from './MergeResult';
@@ -65,6 +67,11 @@ export function MergeReviewScreen({
     }
   }
 
+  const header = <StackHeader title={t('duplicates.reviewMerge')} />;
+  if (result.status === 'error' && hasErrorCode(result.error, 'notFound')) {
+ return <Screen header={header}><MissingContactState /></Screen>;
+}
+
   const truncationNotice =
     contactIds.length > MAX_MEMBER_COUNT
       ? t('duplicates.review.truncated', { shown: MAX_MEMBER_COUNT, total: contactIds.length })
@@ -72,7 +79,7 @@ export function MergeReviewScreen({
 
   return (
     <Screen
-      header={<StackHeader title={t('duplicates.reviewMerge')} />}
+      header={header}
       footer={
         draft && <MergeFooter draft={draft} onMerge={() => runAction(() => mergeDraft(draft))} />
       }
@@ -103,7 +110,7 @@ export function MergeReviewScreen({
                 isPhotoAdded={draft.plan.photo !== null}
               />
               <ConflictList conflicts={draft.plan.conflicts} />
-              <Section footnote={t('duplicates.binLimits')} />
+              <Section footnote={t('recycleBin.notRestorable')} />
             </ScrollContent>
           )
         }

@@ -38,7 +38,7 @@ export function listResultValues(
   const rowValues = LIST_FIELDS.flatMap((field) => {
     const addedRows = findMissingRows<ContactRow>(before[field], after[field], defaultRegion);
     return after[field].map((row) => ({
-      label: `${t(`duplicates.fields.${field}`)} · ${formatLabel(row.label)}`,
+      label: `${t(`fields.${field}`)} · ${formatLabel(row.label)}`,
       text:
         'number' in row
           ? formatPhoneNumber(row.number, defaultRegion)
@@ -47,12 +47,12 @@ export function listResultValues(
     }));
   });
   const birthdayValue = {
-    label: t('duplicates.fields.birthday'),
+    label: t('fields.birthday'),
     text: after.birthday ? formatBirthday(after.birthday) : '',
     isAdded: !areBirthdaysEqual(before.birthday, after.birthday),
   };
   const detailValues = DETAIL_FIELDS.map((field) => ({
-    label: t(`duplicates.fields.${field}`),
+    label: t(`fields.${field}`),
     text: after[field] ?? '',
     isAdded: after[field] !== before[field],
   }));

@@ -28,7 +28,7 @@ export function BirthdayCard(): ReactElement {
         {birthday ? (
           <ListRow
             title={formatBirthday(birthday)}
-            subtitle={t('editor.birthday')}
+            subtitle={t('fields.birthday')}
             onPress={openPicker}
             action={
               <IconButton
@@ -54,7 +54,7 @@ export function BirthdayCard(): ReactElement {
         )}
       </RowCard>
       {isPickerOpen && (
-        <Sheet title={t('editor.birthday')} onClose={closePicker}>
+        <Sheet title={t('fields.birthday')} onClose={closePicker}>
           <BirthdayPicker initialBirthday={birthday} onChange={onChange} onClose={closePicker} />
         </Sheet>
       )}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
-import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useTranslation } from '../../components/TranslationContext';
 import type { StackScreenProps } from '../../navigation/routes';
+import { AsyncContent } from '../shared/AsyncContent';
 import { MissingContactState } from '../shared/MissingContactState';
 import { useContactRecord } from '../shared/useContactRecord';
 import { ContactForm } from './ContactForm';
@@ -35,22 +34,20 @@ interface ExistingContactFormProps {
 /** Reads the contact once: the save merges whatever changes outside the app afterwards. */
 function ExistingContactForm({ contactId, ...formProps }: ExistingContactFormProps): ReactElement {
   const { t } = useTranslation();
-  const { status, record, retry } = useContactRecord(contactId);
-  if (record) return <ContactForm original={record.contact} {...formProps} />;
+  const result = useContactRecord(contactId);
+  if (result.status === 'ready' && result.value) {
+    return <ContactForm original={result.value.contact} {...formProps} />;
+  }
 
   return (
     <Screen header={<StackHeader title={t('editor.editTitle')} />}>
-      {status === 'loading' && <LoadingState message={t('details.loading')} />}
-      {status === 'missing' && <MissingContactState />}
-      {status === 'error' && (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="destructive"
-          title={t('details.loadFailedTitle')}
-          message={t('errors.readFailed')}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
-      )}
+      <AsyncContent
+        result={result}
+        loadingMessage={t('details.loading')}
+        errorTitle={t('details.loadFailedTitle')}
+      >
+        {() => <MissingContactState />}
+      </AsyncContent>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -16,18 +16,13 @@ import { hasErrorCode } from '../../services/platform/addressBook';
 import { useServices } from '../../stores/StoresContext';
 import { getErrorMessageKey } from '../shared/useRunAction';
 import { BirthdayCard } from './BirthdayCard';
-import {
-  FocusNextContext,
-  getInitialNameFields,
-  getRowInputNames,
-  NAME_FIELDS,
-  type InputName,
-} from './fieldOrder';
+import { getInitialNameFields, getRowInputNames, NAME_FIELDS, type InputName } from './fieldOrder';
 import { FormField } from './FormField';
 import { NameCard } from './NameCard';
 import { PhotoField } from './PhotoField';
 import { RowListCard } from './RowListCard';
 import { useContactForm, type ContactFormOptions } from './useContactForm';
+import { InputOrderContext } from './useFocusNextInput';
 
 export function ContactForm(options: ContactFormOptions): ReactElement {
   const { t, language } = useTranslation();
@@ -39,12 +34,9 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
   );
   const nameFields = NAME_FIELDS[language].filter((field) => revealedFields.includes(field));
 
-  function focusNextInput(name: InputName): void {
-    const names: InputName[] = [...nameFields, ...getRowInputNames(form.getValues(), language)];
-    if (supportsNotes) names.push('note');
-    const nextName = names[names.indexOf(name) + 1];
-    if (nextName) form.setFocus(nextName);
-    else Keyboard.dismiss();
+  function getInputNames(): InputName[] {
+    const names = [...nameFields, ...getRowInputNames(form.getValues(), language)];
+    return supportsNotes ? [...names, 'note'] : names;
   }
 
   // Save is in the header, where the keyboard cannot cover it.
@@ -86,7 +78,7 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
         </View>
       )}
       <FormProvider {...form}>
-        <FocusNextContext value={focusNextInput}>
+        <InputOrderContext value={getInputNames}>
           <ScrollContent>
             <PhotoField photoUri={photoUri} onChange={setPhoto} />
             <NameCard
@@ -101,7 +93,7 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
               <Card>
                 <FormField
                   name="note"
-                  label={t('editor.fields.note')}
+                  label={t('fields.note')}
                   multiline
                   autoCapitalize="sentences"
                   autoCorrect
@@ -109,7 +101,7 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
               </Card>
             )}
           </ScrollContent>
-        </FocusNextContext>
+        </InputOrderContext>
       </FormProvider>
     </Screen>
   );

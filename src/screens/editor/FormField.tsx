@@ -1,11 +1,12 @@
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useTranslation } from '../../components/TranslationContext';
 import type { ContactFormValues } from '../../services/contacts/contactForm';
-import { FocusNextContext, type InputName } from './fieldOrder';
+import type { InputName } from './fieldOrder';
 import { getFormErrorKey } from './getFormErrorKey';
+import { useFocusNextInput } from './useFocusNextInput';
 
 /** Several inputs can resolve the "name, company or phone" error, which `givenName` shows. */
 const RULES = { deps: ['givenName' as const] };
@@ -15,7 +16,7 @@ export function FormField({
   ...inputProps
 }: TextFieldProps & { name: InputName }): ReactElement {
   const { t } = useTranslation();
-  const focusNext = useContext(FocusNextContext);
+  const focusNextInput = useFocusNextInput();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -23,7 +24,7 @@ export function FormField({
   const returnKeyProps: Partial<TextFieldProps> = {
     returnKeyType: 'next',
     submitBehavior: 'submit',
-    onSubmitEditing: () => focusNext(name),
+    onSubmitEditing: () => focusNextInput(name),
   };
 
   return (

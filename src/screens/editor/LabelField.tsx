@@ -50,7 +50,7 @@ export function LabelField({
         style={styles.button}
       >
         <AppText variant="label" color="secondaryText">
-          {t(`editor.${list}.name`)}
+          {t(`fields.${list}`)}
         </AppText>
         <AppText variant="label" color="accent" numberOfLines={1} style={styles.label}>
           {labelText}

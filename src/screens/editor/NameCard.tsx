@@ -31,7 +31,7 @@ export function NameCard({ fields, onRevealFields }: NameCardProps): ReactElemen
       <View style={styles.fields}>
         {fields.map((field) => (
           <View key={field} style={styles.field}>
-            <FormField name={field} label={t(`editor.fields.${field}`)} />
+            <FormField name={field} label={t(`fields.${field}`)} />
             {field === lastNameField && (
               <SpellingSuggestion onAccept={() => onRevealFields(SPELLING_FIELDS)} />
             )}

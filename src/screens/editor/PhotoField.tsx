@@ -99,7 +99,7 @@ export function PhotoField({ photoUri, onChange }: PhotoFieldProps): ReactElemen
       </Touchable>
       {deniedSources && (
         <ActionSheet
-          title={t('editor.photo')}
+          title={t('fields.photo')}
           message={deniedSources.map((source) => t(`editor.${source}Denied`)).join('\n')}
           actions={getActions(deniedSources)}
           onClose={() => setDeniedSources(null)}

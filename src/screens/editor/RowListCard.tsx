@@ -72,7 +72,7 @@ export function RowListCard({ list }: { list: ListField }): ReactElement {
     <RowCard>
       {fields.map(({ id }, index) => {
         const rowName = t('editor.rowName', {
-          name: t(`editor.${list}.name`),
+          name: t(`fields.${list}`),
           position: index + 1,
         });
         return (
@@ -92,7 +92,7 @@ export function RowListCard({ list }: { list: ListField }): ReactElement {
           </View>
         );
       })}
-      <EditorActionRow icon={icon} title={t(`editor.${list}.add`)} onPress={appendRow} />
+      <EditorActionRow icon={icon} title={t(`editor.addRow.${list}`)} onPress={appendRow} />
     </RowCard>
   );
 }
@@ -120,7 +120,7 @@ function RowInputs({ list, index, rowName }: RowInputsProps): ReactElement | Rea
         <FormField
           key={part}
           name={`addresses.${index}.${part}`}
-          label={t(`editor.fields.${part}`)}
+          label={t(`fields.${part}`)}
           autoCapitalize={part === 'postalCode' ? 'characters' : 'words'}
         />
       ));

@@ -1,4 +1,3 @@
-import { createContext } from 'react';
 import type { FieldPathByValue } from 'react-hook-form';
 
 import type { ContactFormValues } from '../../services/contacts/contactForm';
@@ -46,9 +45,6 @@ export const ADDRESS_PARTS = {
 } as const;
 
 const COMMON_NAME_FIELDS: readonly NameField[] = ['givenName', 'familyName', 'company'];
-
-/** Moves the focus from the named input to the one below it. */
-export const FocusNextContext = createContext<(name: InputName) => void>(() => undefined);
 
 /** A rarely used field is hidden until the user asks for it, unless it has a value. */
 export function getInitialNameFields(values: ContactFormValues): NameField[] {

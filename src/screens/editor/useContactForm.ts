@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { set, useForm, type FieldErrors, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
 import { createContact, type Contact } from '../../services/contacts/contact';
 import {
-  contactFormSchema,
   createInitialValues,
   toEditedContact,
   type ContactFormValues,
@@ -16,6 +15,7 @@ import type { PickedAvatar } from '../../services/platform/images';
 import { useAppStore } from '../../stores/StoresContext';
 import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { getFormErrorKey } from './getFormErrorKey';
+import { resolveContactForm } from './resolveContactForm';
 
 export interface ContactFormOptions {
   /** Null for a new contact. */
@@ -35,17 +35,6 @@ interface ContactFormController {
   saveContact: () => void;
   saveAsNewContact: () => void;
 }
-
-const resolveContactForm: Resolver<ContactFormValues> = (values) => {
-  const result = contactFormSchema.safeParse(values);
-  if (result.success) return { values: result.data, errors: {} };
-  const errors: FieldErrors<ContactFormValues> = {};
-  for (const { path, code, message } of result.error.issues) {
-    // The birthday is one control, so it shows the errors of its year, month and day.
-    set(errors, path[0] === 'birthday' ? 'birthday' : path.join('.'), { type: code, message });
-  }
-  return { values: {}, errors };
-};
 
 export function useContactForm({
   original,

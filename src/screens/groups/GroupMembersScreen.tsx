@@ -1,13 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
 import { SCREEN_MARGIN } from '../../components/theme/metrics';
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
@@ -21,6 +22,7 @@ import { ContactRow } from '../shared/ContactRow';
 import { useRunAction } from '../shared/useRunAction';
 import { EmptyGroupState } from './EmptyGroupState';
 import { GroupNameSheet } from './GroupNameSheet';
+import { GroupOptionsSheet } from './GroupOptionsSheet';
 import { useGroup } from './useGroup';
 
 export function GroupMembersScreen({
@@ -37,7 +39,7 @@ export function GroupMembersScreen({
   );
   const group = useGroup(groupId);
   const members = useContactMatches('', group?.memberIds);
-  const [openSheet, setOpenSheet] = useState<'actions' | 'rename' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'options' | 'rename' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function removeMember(contact: ContactSummary): void {
@@ -73,7 +75,7 @@ export function GroupMembersScreen({
             <IconButton
               icon="dots-horizontal"
               label={t('common.more')}
-              onPress={() => setOpenSheet('actions')}
+              onPress={() => setOpenSheet('options')}
             />
           }
         />
@@ -94,7 +96,12 @@ export function GroupMembersScreen({
         <FlashList
           data={members}
           keyExtractor={({ contact }) => contact.id}
-          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN }}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={styles.count}>
+              <Section title={t('common.contactCount', { count: members.length })} />
+            </View>
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { contact }, index }) => (
             <CardSegment isFirst={index === 0} isLast={index === members.length - 1}>
@@ -114,23 +121,12 @@ export function GroupMembersScreen({
           )}
         />
       )}
-      {openSheet === 'actions' && (
-        <ActionSheet
-          title={group.name}
+      {openSheet === 'options' && (
+        <GroupOptionsSheet
+          group={group}
+          onRename={() => setOpenSheet('rename')}
+          onDelete={() => runAction(() => confirmDeletion(group))}
           onClose={closeSheet}
-          actions={[
-            {
-              icon: 'pencil-outline',
-              label: t('groups.renameGroup'),
-              onPress: () => setOpenSheet('rename'),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t('groups.deleteGroup'),
-              isDestructive: true,
-              onPress: () => runAction(() => confirmDeletion(group)),
-            },
-          ]}
         />
       )}
       {openSheet === 'rename' && (
@@ -143,3 +139,8 @@ export function GroupMembersScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  count: { paddingBottom: 8 },
+});

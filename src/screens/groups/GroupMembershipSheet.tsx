@@ -59,7 +59,9 @@ export function GroupMembershipSheet({
 
   return (
     <Sheet
-      title={t('groups.membershipTitle', { count })}
+      title={
+        count === 1 ? t('groups.singleMembershipTitle') : t('groups.membershipTitle', { count })
+      }
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
@@ -15,11 +14,12 @@ import { SCREEN_MARGIN } from '../../components/theme/metrics';
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
 import { RETENTION_DAYS } from '../../services/contacts/recycleBinRetention';
-import { getContactTitle } from '../../services/names/displayName';
 import type { RecycleBinEntry } from '../../stores/contactEditing/recycleBinStore';
 import { useAppStore } from '../../stores/StoresContext';
+import { LoadErrorState } from '../shared/LoadErrorState';
 import { useRestoreContacts } from '../shared/useRestoreContacts';
 import { useRunAction } from '../shared/useRunAction';
+import { RecycleBinEntrySheet } from './RecycleBinEntrySheet';
 import { RecycleBinRow } from './RecycleBinRow';
 
 export function RecycleBinScreen(): ReactElement {
@@ -63,12 +63,10 @@ export function RecycleBinScreen(): ReactElement {
   function renderContent(): ReactElement {
     if (hasLoadFailed) {
       return (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="destructive"
+        <LoadErrorState
           title={t('recycleBin.loadFailedTitle')}
           message={t('errors.unexpected')}
-          action={{ label: t('common.retry'), onPress: loadEntries }}
+          onRetry={loadEntries}
         />
       );
     }
@@ -128,37 +126,15 @@ export function RecycleBinScreen(): ReactElement {
     >
       {renderContent()}
       {openEntry && (
-        <ActionSheet
-          title={getContactTitle(openEntry.contact) || t('common.noName')}
-          message={describeEntry(openEntry)}
+        <RecycleBinEntrySheet
+          contact={openEntry.contact}
+          onRestore={() => restoreContacts([openEntry.id])}
+          onDeleteForever={() => runAction(() => confirmDeleteForever([openEntry.id]))}
           onClose={() => setOpenEntry(null)}
-          actions={[
-            {
-              icon: 'restore',
-              label: t('recycleBin.restore'),
-              onPress: () => restoreContacts([openEntry.id]),
-            },
-            {
-              icon: 'delete-forever-outline',
-              label: t('recycleBin.deleteForever'),
-              isDestructive: true,
-              onPress: () => runAction(() => confirmDeleteForever([openEntry.id])),
-            },
-          ]}
         />
       )}
     </Screen>
   );
-}
-
-/** One line for each detail that tells namesakes apart. */
-function describeEntry({ contact }: RecycleBinEntry): string {
-  const details = [
-    contact.company,
-    ...contact.phones.map((phone) => phone.number),
-    ...contact.emails.map((email) => email.address),
-  ];
-  return details.filter((detail) => detail && detail !== getContactTitle(contact)).join('\n');
 }
 
 const styles = StyleSheet.create({

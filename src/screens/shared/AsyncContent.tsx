@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { useTranslation } from '../../components/TranslationContext';
+import { LoadErrorState } from './LoadErrorState';
 import { getErrorMessageKey } from './useRunAction';
 
 export type AsyncResult<Value> =
@@ -56,12 +56,10 @@ export function AsyncContent<Value>({
   if (result.status === 'ready') return children(result.value);
   if (result.status === 'loading') return <LoadingState message={loadingMessage} />;
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="destructive"
+    <LoadErrorState
       title={errorTitle}
       message={t(getErrorMessageKey(result.error))}
-      action={{ label: t('common.retry'), onPress: result.retry }}
+      onRetry={result.retry}
     />
   );
 }

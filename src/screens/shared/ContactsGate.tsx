@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { useTranslation } from '../../components/TranslationContext';
 import { useAppStore } from '../../stores/StoresContext';
+import { LoadErrorState } from './LoadErrorState';
 
 /** Shows the loading or error state of the address book, and `children` once it is read. */
 export function ContactsGate({ children }: { children: ReactNode }): ReactNode {
@@ -14,12 +14,10 @@ export function ContactsGate({ children }: { children: ReactNode }): ReactNode {
   if (status === 'ready') return children;
   if (status === 'loading') return <LoadingState message={t('access.loading')} />;
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="destructive"
+    <LoadErrorState
       title={t('access.loadFailedTitle')}
       message={t('access.loadFailedMessage')}
-      action={{ label: t('common.retry'), onPress: () => void reloadContacts() }}
+      onRetry={() => void reloadContacts()}
     />
   );
 }

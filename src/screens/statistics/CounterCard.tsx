@@ -54,14 +54,10 @@ export function CounterCard({ statistics }: { statistics: Statistics }): ReactEl
               aria-label={t('statistics.counterLabel', { label, value })}
               style={styles.counter}
             >
-              <AppText variant="title">{formatCount(value)}</AppText>
-              <AppText variant="secondary" color="secondaryText">
-                {label}
-              </AppText>
-              <View style={styles.share}>
-                <Icon name={icon} size={16} color="accent" />
-                <AppText variant="label" color="accent">{`${percent}%`}</AppText>
-              </View>
+              <Icon name={icon} size={20} color="accent" />
+<AppText style={styles.label}>{label}</AppText>
+<AppText variant="secondary" color="secondaryText" isNumeric>{`${percent}%`}</AppText>
+<AppText variant="button" isNumeric style={styles.count}>{formatCount(value)}</AppText>
             </View>
           );
         })}
@@ -74,7 +70,8 @@ const styles = StyleSheet.create({
   total: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   totalTexts: { flex: 1 },
   totalCount: { fontWeight: '700', letterSpacing: -0.8 },
-  counters: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  counter: { flexGrow: 1 },
-  share: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 4 },
+  counters: { gap: 10 },
+  counter: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  label: { flex: 1 },
+  count: { minWidth: 48, textAlign: 'right' },
 });

@@ -6,6 +6,7 @@ import { details } from './en/details';
 import { dialer } from './en/dialer';
 import { duplicates } from './en/duplicates';
 import { editor } from './en/editor';
+import { fields } from './en/fields';
 import { groups } from './en/groups';
 import { manage } from './en/manage';
 import { recents } from './en/recents';
@@ -25,6 +26,7 @@ export const en = {
   duplicates,
   editor,
   errors,
+  fields,
   groups,
   labels,
   manage,

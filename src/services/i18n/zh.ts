@@ -7,6 +7,7 @@ import { details } from './zh/details';
 import { dialer } from './zh/dialer';
 import { duplicates } from './zh/duplicates';
 import { editor } from './zh/editor';
+import { fields } from './zh/fields';
 import { groups } from './zh/groups';
 import { manage } from './zh/manage';
 import { recents } from './zh/recents';
@@ -26,6 +27,7 @@ export const zh: Translations = {
   duplicates,
   editor,
   errors,
+  fields,
   groups,
   labels,
   manage,

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,13 +12,14 @@ import type { TextMatch } from '../../../services/search/searchByText';
 import { ContactMatchRow, type ContactHandlers } from './ContactMatchRow';
 import { INDEX_BAR_WIDTH, SectionIndexBar } from './SectionIndexBar';
 
-const MIN_CONTACTS_FOR_INDEX_BAR = 20;
+/** A shorter list would have a section header above almost every row. */
+const MIN_CONTACTS_FOR_SECTIONS = 20;
 
 /** A string is a section header. */
 type ListItem = TextMatch | string;
 
 interface ContactListProps extends ContactHandlers {
-  /** The query that produced `matches`. When it is blank, the list has alphabetical sections. */
+  /** The query that produced `matches`. When it is blank, a long list has alphabetical sections. */
   query: string;
   matches: readonly TextMatch[];
   /** Makes the rows checkboxes. */
@@ -34,20 +36,16 @@ export function ContactList({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const isSearching = query.trim() !== '';
-  const items = useMemo(
-    () =>
-      isSearching
-        ? [t('contacts.resultCount', { count: matches.length }), ...matches]
-        : insertSectionHeaders(matches),
-    [isSearching, matches, t],
-  );
-  const headerIndexByLetter = useMemo(
-    () => indexHeaders(isSearching ? [] : items),
-    [isSearching, items],
-  );
+  const hasSections = !isSearching && matches.length >= MIN_CONTACTS_FOR_SECTIONS;
+  const items = useMemo(() => {
+    if (hasSections) return insertSectionHeaders(matches);
+    const countKey = isSearching ? 'contacts.resultCount' : 'common.contactCount';
+    return [t(countKey, { count: matches.length }), ...matches];
+  }, [hasSections, isSearching, matches, t]);
+  const headerIndexByLetter = useMemo(() => indexHeaders(hasSections ? items : []), [hasSections, items]);
   const headerIndices = useMemo(() => [...headerIndexByLetter.values()], [headerIndexByLetter]);
-  const hasIndexBar = !isSearching && matches.length >= MIN_CONTACTS_FOR_INDEX_BAR;
 
+  useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   function scrollToLetter(letter: string): void {
@@ -66,7 +64,7 @@ export function ContactList({
       );
     }
     return (
-      <View style={hasIndexBar && styles.besideIndexBar}>
+      <View style={hasSections && styles.besideIndexBar}>
         <ContactMatchRow match={item} isChecked={selectedIds?.has(item.contact.id)} {...handlers} />
       </View>
     );
@@ -92,11 +90,11 @@ export function ContactList({
         getItemType={(item) => typeof item}
         stickyHeaderIndices={headerIndices}
         maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={!hasIndexBar}
+        showsVerticalScrollIndicator={!hasSections}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
-      {hasIndexBar && (
+      {hasSections && (
         <SectionIndexBar
           letters={[...headerIndexByLetter.keys()]}
           onSelectLetter={scrollToLetter}

@@ -50,5 +50,4 @@ export const cardScan = {
   duplicateMessage: 'A contact has the same name, number or email. Saving adds a second contact.',
   saveAnyway: 'Save anyway',
   saveContact: 'Save contact',
-  name: 'Name',
 };

@@ -1,5 +1,5 @@
 export const contacts = {
-  searchPlaceholder: 'Name, number, initials or company',
+  searchPlaceholder: 'Name, number or company',
   newContact: 'New contact',
   all: 'All %{count}',
   sectionIndex: 'Jump to a letter',
@@ -8,8 +8,8 @@ export const contacts = {
   emptyTitle: 'No contacts yet',
   emptyMessage: 'Add someone, or bring contacts in from a vCard file.',
   importFile: 'Import a file',
-  nobodyTitle: 'Nobody to choose',
-  nobodyMessage: 'There are no more contacts to choose from.',
+  nobodyTitle: 'No contacts to choose',
+  nobodyMessage: 'Contacts that you can choose will appear here.',
   groupsAction: 'Groups',
   exportAction: 'Export',
 };

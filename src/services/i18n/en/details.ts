@@ -15,8 +15,6 @@ export const details = {
   nicknameAndTags: 'Nickname and search tags',
   searchTags: 'Search tags',
   addTags: 'Add search tags',
-  name: 'Name',
-  spelling: 'Name spelling',
   groups: 'Groups',
   quickDial: 'Quick dial',
   quickDialKey: 'Key %{slot}',

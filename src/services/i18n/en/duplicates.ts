@@ -14,7 +14,7 @@ export const duplicates = {
     nameOnly: 'Name only',
     differentNames: 'Names differ',
     sharedValue: 'Shared by many',
-    previouslyDismissed: 'Seen before',
+    previouslyDismissed: 'Dismissed before',
   },
   reason: {
     nameOnly: 'Only the name matches. These may be different people.',
@@ -34,8 +34,7 @@ export const duplicates = {
   },
   showAgain: 'Show again',
   notesLost:
-    'Notes will be lost. This version of Ninekey can’t read them, so the notes of the contacts that go to the Recycle Bin can’t be merged or restored.',
-  binLimits: 'The Recycle Bin can’t restore a contact’s account, ringtone or poster.',
+    'Notes will be lost. This version of Ninekey can’t read them, so only the notes of the contact marked Keep stay.',
   merged: 'Merged %{count} contacts',
   undone: 'Merge undone',
 
@@ -68,7 +67,7 @@ export const duplicates = {
 
   review: {
     loading: 'Reading the contacts…',
-    readFailedTitle: 'These contacts can’t be read',
+    readFailedTitle: 'Can’t read these contacts',
     members: 'Contacts to merge',
     truncated: 'These are the first %{shown} of %{total}. Merge them, then come back for the rest.',
     changeKept: 'Keep a different contact',
@@ -80,8 +79,8 @@ export const duplicates = {
       other: '%{count} contacts move to the Recycle Bin.',
     },
     conflictCount: {
-      one: '1 conflicting value stays only there.',
-      other: '%{count} conflicting values stay only there.',
+      one: '1 conflicting value stays in the bin.',
+      other: '%{count} conflicting values stay in the bin.',
     },
     selectAnother: 'Select at least one more contact.',
     action: 'Merge %{count} contacts',
@@ -95,14 +94,14 @@ export const duplicates = {
     photoAdded: 'Photo added',
     conflicts: 'Only in the Recycle Bin',
     conflictsFootnote:
-      'The merged contact has room for only one of each. The bin keeps these for 30 days.',
+      'The merged contact has room for only one of each. The bin keeps these for %{days} days.',
     otherPhoto: 'A different photo',
   },
 
   details: {
-    title: 'Merge',
+    title: 'Merge details',
     loading: 'Reading the merge…',
-    readFailedTitle: 'This merge can’t be read',
+    readFailedTitle: 'Can’t read this merge',
     missingTitle: 'No details left',
     missingMessage: 'The merged contact was deleted forever, along with this record of it.',
     status: { merged: 'Merged', incomplete: 'Not finished', undone: 'Undone' },
@@ -118,27 +117,5 @@ export const duplicates = {
     result: 'Kept contact after the merge',
     undo: 'Undo merge',
     undoHint: 'Edits made since the merge stay.',
-  },
-
-  fields: {
-    name: 'Name',
-    namePrefix: 'Name prefix',
-    givenName: 'First name',
-    middleName: 'Middle name',
-    familyName: 'Last name',
-    nameSuffix: 'Name suffix',
-    phoneticGiven: 'Phonetic first name',
-    phoneticFamily: 'Phonetic last name',
-    nickname: 'Nickname',
-    company: 'Company',
-    department: 'Department',
-    jobTitle: 'Job title',
-    phones: 'Phone',
-    emails: 'Email',
-    addresses: 'Address',
-    websites: 'Website',
-    birthday: 'Birthday',
-    note: 'Notes',
-    photo: 'Photo',
   },
 };

@@ -6,7 +6,7 @@ export const recycleBin = {
     other: 'You can restore them from the Recycle Bin for %{days} days.',
   },
   notRestorable:
-    'The account, ringtone, contact poster and data from other apps can’t be restored.',
+    'Details that Ninekey doesn’t show, such as the account, ringtone and social profiles, can’t be restored.',
   notesLost: 'This version of Ninekey can’t read notes, so any notes will be lost for good.',
   deleting: 'Deleting contacts',
   deleted: { one: '1 contact deleted', other: '%{count} contacts deleted' },
@@ -26,9 +26,10 @@ export const recycleBin = {
     one: 'Delete 1 contact forever?',
     other: 'Delete %{count} contacts forever?',
   },
-  deleteForeverMessage: 'This can’t be undone. Calls stay in Recents.',
+  deleteForeverMessage:
+    'This can’t be undone. Nickname backups and history are deleted too. Calls stay in Recents.',
   deletedForever: { one: '1 contact deleted forever', other: '%{count} contacts deleted forever' },
-  emptyBin: 'Empty',
+  emptyBin: 'Empty bin',
   emptyTitle: 'The Recycle Bin is empty',
   loading: 'Opening the Recycle Bin…',
   loadFailedTitle: 'Can’t open the Recycle Bin',

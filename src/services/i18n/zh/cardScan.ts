@@ -1,5 +1,5 @@
 export const cardScan = {
-  introTitle: '把名片变成联系人',
+  introTitle: '扫一扫名片，存为联系人',
   introMessage: '中英文名片都在本机识别，照片不会离开你的手机。',
   takePhotos: '拍摄名片',
   choosePhotos: '从相册选择',
@@ -7,8 +7,8 @@ export const cardScan = {
   deniedTitle: '相机和相册权限已关闭',
   deniedMessage: '要扫描名片，请在设置中允许九键拨号使用相机或相册。',
   overLimit: '一次最多扫描 %{limit} 张照片。',
-  addFailed: { other: '有 %{count} 张照片没能添加。' },
-  draftCount: { other: '%{count} 张名片待确认' },
+  addFailed: { other: '有 %{count} 张照片未能添加。' },
+  draftCount: { other: '%{count} 张名片待核对' },
   reviewHint: '点按名片，核对识别结果。',
   savedSection: '已存入通讯录',
   reading: '正在识别…',
@@ -30,7 +30,7 @@ export const cardScan = {
   cameraHint: '把名片放进取景框',
   shutter: '拍照',
   shotCount: { other: '已拍 %{count} 张' },
-  cameraFailedTitle: '相机没能启动',
+  cameraFailedTitle: '无法启动相机',
   cameraFailedMessage: '请关闭占用相机的应用后重试。',
   draftTitle: '核对名片',
   showWholePhoto: '查看完整照片',
@@ -43,5 +43,4 @@ export const cardScan = {
   duplicateMessage: '已有联系人的姓名、号码或邮箱与这张名片相同，保存会再新建一位联系人。',
   saveAnyway: '仍然保存',
   saveContact: '保存联系人',
-  name: '姓名',
 };

@@ -1,6 +1,6 @@
 export const statistics = {
   loading: '正在统计联系人…',
-  failedTitle: '统计没有完成',
+  failedTitle: '未能完成统计',
   emptyTitle: '还没有可统计的内容',
   emptyMessage: '添加联系人后，这里会显示他们的地区和公司分布。',
   addContact: '添加联系人',
