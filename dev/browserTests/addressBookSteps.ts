@@ -36,6 +36,7 @@ export function delayAddressBook(
 /** Makes each call of a method reject. */
 export function failAddressBook(app: PreviewPage, methodName: MethodName): Promise<void> {
   return app.page.evaluate((name) => {
-    window.preview.addressBook[name] = () => Promise.reject(new Error(`${name} is set to fail`));
+    window.preview.addressBook[name] = (): Promise<never> =>
+      Promise.reject(new Error(`${name} is set to fail`));
   }, methodName);
 }

@@ -69,8 +69,12 @@ export function MergeReviewScreen({
 
   const header = <StackHeader title={t('duplicates.reviewMerge')} />;
   if (result.status === 'error' && hasErrorCode(result.error, 'notFound')) {
- return <Screen header={header}><MissingContactState /></Screen>;
-}
+    return (
+      <Screen header={header}>
+        <MissingContactState />
+      </Screen>
+    );
+  }
 
   const truncationNotice =
     contactIds.length > MAX_MEMBER_COUNT

@@ -55,9 +55,11 @@ export function CounterCard({ statistics }: { statistics: Statistics }): ReactEl
               style={styles.counter}
             >
               <Icon name={icon} size={20} color="accent" />
-<AppText style={styles.label}>{label}</AppText>
-<AppText variant="secondary" color="secondaryText" isNumeric>{`${percent}%`}</AppText>
-<AppText variant="button" isNumeric style={styles.count}>{formatCount(value)}</AppText>
+              <AppText style={styles.label}>{label}</AppText>
+              <AppText variant="secondary" color="secondaryText" isNumeric>{`${percent}%`}</AppText>
+              <AppText variant="button" isNumeric style={styles.count}>
+                {formatCount(value)}
+              </AppText>
             </View>
           );
         })}

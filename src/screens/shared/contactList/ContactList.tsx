@@ -42,7 +42,10 @@ export function ContactList({
     const countKey = isSearching ? 'contacts.resultCount' : 'common.contactCount';
     return [t(countKey, { count: matches.length }), ...matches];
   }, [hasSections, isSearching, matches, t]);
-  const headerIndexByLetter = useMemo(() => indexHeaders(hasSections ? items : []), [hasSections, items]);
+  const headerIndexByLetter = useMemo(
+    () => indexHeaders(hasSections ? items : []),
+    [hasSections, items],
+  );
   const headerIndices = useMemo(() => [...headerIndexByLetter.values()], [headerIndexByLetter]);
 
   useScrollToTop(listRef);
