@@ -15,6 +15,7 @@ import { launchOptions } from '../browserTests/baseConfig';
 import { TesseractTextReader } from '../standIns/TesseractTextReader';
 import { drawCardPhoto, getPrintedLines, PHOTO_HEIGHT, PHOTO_WIDTH } from './drawCardPhoto';
 import { HELD_OUT_CARDS } from './heldOutCards';
+import { MORE_TUNING_CARDS } from './moreTuningCards';
 import type { SampleCard } from './sampleCard';
 import { TESSERACT_ASSET_PATHS } from './tesseractAssets';
 import { TUNING_CARDS } from './tuningCards';
@@ -105,7 +106,7 @@ function printErrors(cards: SampleCard[], linesByCard: TextLine[][]): void {
 
 async function runBenchmark(): Promise<void> {
   const isTuning = process.argv.includes('--tuning');
-  const cards = isTuning ? TUNING_CARDS : HELD_OUT_CARDS;
+  const cards = isTuning ? [...TUNING_CARDS, ...MORE_TUNING_CARDS] : HELD_OUT_CARDS;
   const recognizedLines = await recognizeCards(cards);
   const printedLines = cards.map(getPrintedLines);
   if (isTuning) {
