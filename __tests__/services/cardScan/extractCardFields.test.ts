@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { getPrintedLines } from '../../../dev/cardScan/drawCardPhoto';
+import { MORE_TUNING_CARDS } from '../../../dev/cardScan/moreTuningCards';
 import { TUNING_CARDS } from '../../../dev/cardScan/tuningCards';
 import { extractCardFields } from '../../../src/services/cardScan/extractCardFields';
 
@@ -42,6 +43,13 @@ describe('name', () => {
     ['particles', 'Miguel de la Cruz', 'Miguel de la Cruz'],
     ['accents', 'Chloé Dubois', 'Chloé Dubois'],
     ['pronouns', 'Alex Moreno (they/them)', 'Alex Moreno'],
+    ['a field of work as its title', '王 明 销 售', '王明'],
+    ['an English title before it', 'Sales Manager John Smith', 'John Smith'],
+    ['a prefix with no space after it', 'Dr.Wang Lei', 'Wang Lei'],
+    ['a German prefix', 'Dr. med. Jürgen Müller', 'Jürgen Müller'],
+    ['a hyphenated particle', 'Ahmed el-Sayed', 'Ahmed el-Sayed'],
+    ['an elided particle', "Paulo d'Angelo", "Paulo d'Angelo"],
+    ['a patronymic', 'Siti Aminah binti Ahmad', 'Siti Aminah binti Ahmad'],
     ['a surname that spells a degree', 'Jack Ma', 'Jack Ma'],
   ])('is found with %s', (_, text, expectedName) => {
     expect(extractFrom([text, 40], 'Tel: 010-55550100').name).toBe(expectedName);
@@ -62,6 +70,20 @@ describe('name', () => {
     const fields = extractFrom(['金石', 60], ['徐海燕', 30], '投资总监', 'xuhy@jinshi.cn');
 
     expect(fields).toMatchObject({ name: '徐海燕', company: '金石' });
+  });
+
+  test('is the line above the title, not a larger brand above that', () => {
+    const fields = extractFrom(['Wells Fargo', 60], ['Anh Tran', 30], 'Personal Banker');
+
+    expect(fields).toMatchObject({ name: 'Anh Tran', company: 'Wells Fargo' });
+  });
+
+  test('is joined from two lines of the same size', () => {
+    expect(extractFrom(['EMMA', 44], ['WILLIAMS', 44], 'Designer').name).toBe('Emma Williams');
+  });
+
+  test('is one word when the email and a title confirm it', () => {
+    expect(extractFrom(['Amy', 40], 'Sales Manager', 'amy@example.com').name).toBe('Amy');
   });
 
   test('is not a slogan', () => {
@@ -88,6 +110,11 @@ describe('company', () => {
     ['its legal form on the next line', ['深圳市蓝海电子', '有限公司'], '深圳市蓝海电子有限公司'],
     ['a slogan above it', ['诚信为本 客户至上', '恒达贸易'], '恒达贸易'],
     ['a bank account below it', ['恒达贸易', '开户行：中国银行广州分行'], '恒达贸易'],
+    ['a label', ['单位：恒达贸易有限公司'], '恒达贸易有限公司'],
+    ['a label word inside', ['天翼手机配件有限公司'], '天翼手机配件有限公司'],
+    ['an address word inside', ['苏州工业园区1号精密有限公司'], '苏州工业园区1号精密有限公司'],
+    ['the ending of a department', ['鑫源建材批发部'], '鑫源建材批发部'],
+    ['a title that starts like a factory', ['山城配件厂', '副厂长'], '山城配件厂'],
     ['an address that names a centre', ['恒达贸易', '天河路8号环球中心'], '恒达贸易'],
   ])('is found on a Chinese card with %s', (_, lines, expectedCompany) => {
     expect(extractFrom(['王涛', 30], '经理', ...lines).company).toBe(expectedCompany);
@@ -98,9 +125,19 @@ describe('company', () => {
     ['a title before it', ['Engineer at Kestrel Labs'], 'Kestrel Labs'],
     ['two lines', ['Northwind', 'Studio'], 'Northwind Studio'],
     ['only a domain to confirm it', ['Fresh ideas, every day', 'Lumora', 'lumora.io'], 'Lumora'],
+    ['a label', ['Company: Blue Ocean'], 'Blue Ocean'],
+    ['a label word inside', ['Bell Phone Systems Inc.'], 'Bell Phone Systems Inc.'],
     ['the name of the holder', ['Berg & Associates'], 'Berg & Associates'],
   ])('is found on an English card with %s', (_, lines, expectedCompany) => {
     expect(extractFrom(['Anna Berg', 30], 'Director', ...lines).company).toBe(expectedCompany);
+  });
+
+  test('is an unfamiliar name in small print below the title', () => {
+    expect(extractFrom(['李雷', 40], '产品经理', '阿里巴巴').company).toBe('阿里巴巴');
+  });
+
+  test('is not the end of the title Attorney at Law', () => {
+    expect(extractFrom(['Jane Roe', 30], 'Attorney at Law').company).toBe('');
   });
 
   test('is empty on a personal card', () => {
@@ -134,6 +171,8 @@ describe('phones', () => {
     ['邮编：200120 电话：021-55550100', ['work 021-55550100']],
     ['QQ：284756193 手机：13800004321', ['mobile 13800004321']],
     ['Tel 415-555-O142', ['work 415-555-0142']],
+    ['Tel 0711/278 01234', ['work 0711 278 01234']],
+    ['Móvil +34 612 345 678', ['mobile +34 612 345 678']],
     ['Tel 555-0142', ['work 555-0142']],
   ])('are read from %s', (line, expectedPhones) => {
     expect(extractLabeledPhones(line)).toEqual(expectedPhones);
@@ -155,6 +194,10 @@ describe('phones', () => {
     'Company No. 08812345',
     'Tax ID: 12-3456789',
     'Suite 200 1455 Market Street',
+    'Org.nr 556677-8899',
+    'Serial 4455667788',
+    'São Paulo - SP 01310-100',
+    '1-2-3 Marunouchi, Chiyoda-ku, Tokyo 100-0005',
     'Tel 555-014',
     'Tel 1234567890123456',
   ])('do not include %s', (line) => {
@@ -176,6 +219,9 @@ describe('emails', () => {
     ['ｗａｎｇ＠ｅｘａｍｐｌｅ．ｃｏｍ', ['wang@example.com']],
     ['E-mail: wang . tao @ example . com . cn', ['wang.tao@example.com.cn']],
     ['E. anna@example. com', ['anna@example.com']],
+    ['Email.anna@example.com', ['anna@example.com']],
+    ['E-mail-anna@example.com', ['anna@example.com']],
+    ['email.anna@example.com', ['email.anna@example.com']],
     ['anna _ berg@example.com', ['anna_berg@example.com']],
     ['anna@example,com', ['anna@example.com']],
     ['anna@example.com www.example.com', ['anna@example.com']],
@@ -187,12 +233,12 @@ describe('emails', () => {
   });
 });
 
-test.each(TUNING_CARDS.map((card) => [card.expected.name, card]))(
-  'the name and emails of the sample card of %s are found',
+test.each([...TUNING_CARDS, ...MORE_TUNING_CARDS].map((card) => [card.expected.name, card]))(
+  'the name, company and emails of the sample card of %s are found',
   (_, card) => {
-    const { name, emails } = card.expected;
+    const { name, company, emails } = card.expected;
 
-    expect(extractCardFields(getPrintedLines(card))).toMatchObject({ name, emails });
+    expect(extractCardFields(getPrintedLines(card))).toMatchObject({ name, company, emails });
   },
 );
 

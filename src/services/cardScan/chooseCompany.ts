@@ -14,6 +14,7 @@ import {
   containsLegalForm,
   containsOrganizationType,
   containsRole,
+  endsWithLegalForm,
   HAN_LEGAL_FORM,
   HAN_ORGANIZATION,
   isAddress,
@@ -31,6 +32,8 @@ const WEIGHTS = {
   /** A bilingual card gives both names; the Chinese one goes with a Chinese personal name. */
   sameScriptAsName: 4.5,
   firstLine: 0.5,
+  /** The usual order is name, title, company. */
+  belowTitle: 0.5,
   slogan: -3,
 };
 const MIN_COMPANY_SCORE = 1.2;
@@ -41,13 +44,19 @@ const TRANSLATION_PATTERN = new RegExp(
   `[${LATIN}][${LATIN}.,&'-]*(?: [${LATIN}.,&'()-]+)+|[${LATIN}]{5,}`,
 );
 const HAN_COMPANY_PATTERN = new RegExp(`^.{2,}(?:${HAN_LEGAL_FORM}|${HAN_ORGANIZATION})`);
-const LEADING_TITLE_PATTERN = /^(.*?)(?:, | at | - | · )(.*)$/;
+const COMPANY_LABEL_PATTERN = /^(?:(?:公司|单位|單位)(?:名称|名稱)?|company) ?: ?/i;
+/** "Attorney at Law" is a title as a whole. */
+const LEADING_TITLE_PATTERN = /^(.*?)(?:, | at (?!law$)| - | · )(.*)$/i;
 const EDGE_NOISE_PATTERN = new RegExp(`^[^${HAN}${LATIN}\\d]+|[^${HAN}${LATIN}\\d.)]+$`, 'g');
 const LEGAL_FORM_ONLY_PATTERN = new RegExp(
   `^(?:(?:股份)?有限(?:责任)?公司|(?:${LATIN_LEGAL_FORM}[.,\\s]*)+)$`,
   'i',
 );
 const WORD_PATTERN = new RegExp(`[${HAN}]{2}|[${LATIN}]{3}`);
+/** A long word in lower case after a capitalized one, a final full stop, or a list. */
+const SENTENCE_PATTERN = /^[A-Z]\S* (?:\S+ )*[a-z]{4,}|[a-z]{4}\.$|[,·].*[,·]/;
+/** Two phrases of four characters: 诚信为本 客户至上. */
+const MOTTO_PAIR_PATTERN = new RegExp(`^[${HAN}]{4}[,·]?[${HAN}]{4}$`);
 
 interface Segment {
   text: string;
@@ -67,6 +76,11 @@ function removeLeadingTitle(text: string): string {
   return containsRole(title) && !LEGAL_FORM_ONLY_PATTERN.test(remainder) ? remainder : text;
 }
 
+/** A company's name can hold the words of a label or an address: 天翼手机配件有限公司. */
+function isContactDetail(text: string): boolean {
+  return !endsWithLegalForm(text) && (containsFieldLabel(text) || isAddress(text));
+}
+
 function findSegments({ lines }: CardLayout, names: NameCandidate[]): Segment[] {
   return lines.flatMap((line, lineIndex) => {
     const lineText = line.text.split(COLUMN_SEPARATOR_PATTERN).map(removeHanSpaces).join('|');
@@ -74,7 +88,8 @@ function findSegments({ lines }: CardLayout, names: NameCandidate[]): Segment[] 
     return namesInLine
       .reduce((text, name) => text.replace(name.text, '|'), lineText)
       .split('|')
-      .filter((column) => !containsFieldLabel(column) && !isAddress(column))
+      .map((column) => column.replace(COMPANY_LABEL_PATTERN, ''))
+      .filter((column) => !isContactDetail(column))
       .flatMap(splitScripts)
       .map((text) => removeLeadingTitle(text).replace(EDGE_NOISE_PATTERN, ''))
       .filter((text) => WORD_PATTERN.test(text) && !/\d{4}|[@:]/.test(text))
@@ -101,7 +116,7 @@ function joinContinuations(segments: Segment[]): Segment[] {
 function isTitleOrDepartment(text: string): boolean {
   if (containsLegalForm(text) || containsOrganizationType(text)) return false;
   const endsWithIndustry = !containsHan(text) && containsIndustry(splitWords(text).at(-1) ?? '');
-  const isTitle = containsRole(text) && (!endsWithIndustry || / of /i.test(text));
+  const isTitle = containsRole(text) && (!endsWithIndustry || / (?:of|at) /i.test(text));
   return isTitle || isDepartment(text);
 }
 
@@ -113,23 +128,25 @@ function scoreWords(text: string): number {
 
 function readsAsSlogan(text: string): boolean {
   if (containsLegalForm(text)) return false;
-  const isSentence = /^[A-Z]\S* (?:\S+ )*[a-z]{4,}|[a-z]{4}\.$|[,·].*[,·]/.test(text);
-  const isPairOfMottoes =
-    new RegExp(`^[${HAN}]{4}[,·]?[${HAN}]{4}$`).test(text) && scoreWords(text) === 0;
-  return isSlogan(text) || isSentence || isPairOfMottoes;
+  const isPairOfMottoes = MOTTO_PAIR_PATTERN.test(text) && scoreWords(text) === 0;
+  return isSlogan(text) || SENTENCE_PATTERN.test(text) || isPairOfMottoes;
 }
 
-function scoreSegment(
-  { text, lineIndex }: Segment,
-  layout: CardLayout,
-  isNameHan: boolean,
-): number {
+/** True for the line below a job title, unless it has the comma or digits of an address. */
+function isBelowTitle({ text, lineIndex }: Segment, { lines }: CardLayout): boolean {
+  const textAbove = removeHanSpaces(lines[lineIndex - 1]?.text ?? '');
+  return containsRole(textAbove) && !/[,\d]/.test(text);
+}
+
+function scoreSegment(segment: Segment, layout: CardLayout, isNameHan: boolean): number {
+  const { text, lineIndex } = segment;
   const evidenceScore = scoreWords(text) + (matchesDomain(text, layout) ? WEIGHTS.domainMatch : 0);
   const isPreferredScript = isNameHan && containsHan(text) && evidenceScore > 0;
   return (
     WEIGHTS.height * (layout.lines[lineIndex]?.relativeHeight ?? 0) +
     evidenceScore +
     (lineIndex === 0 ? WEIGHTS.firstLine : 0) +
+    (isBelowTitle(segment, layout) ? WEIGHTS.belowTitle : 0) +
     (readsAsSlogan(text) ? WEIGHTS.slogan : isPreferredScript ? WEIGHTS.sameScriptAsName : 0)
   );
 }

@@ -1,7 +1,7 @@
 import { getInitials, matchesDomain, spellWords, type CardLayout } from './cardLayout';
 import { containsHan, findHighestScored, removeHanSpaces, splitWords } from './cardText';
 import { findHanNames } from './findHanNames';
-import { findLatinNames } from './findLatinNames';
+import { findLatinNames, isSingleNameWord } from './findLatinNames';
 import { getSurnameFrequency, isCommonGivenName } from './nameVocabulary';
 import {
   containsFieldLabel,
@@ -54,7 +54,10 @@ function scoreTitlePosition(lineIndex: number, { lines }: CardLayout): number {
     return containsRole(text) && (offset === 0 || findHanNames(text).length === 0);
   };
   if (hasTitleAt(0) || hasTitleAt(1)) return WEIGHTS.titleBesideOrBelow;
-  return hasTitleAt(-1) || hasTitleAt(2) ? WEIGHTS.titleNearby : 0;
+  // A title two lines below belongs to the name between, unless that name is a translation.
+  const isHan = containsHan(lines[lineIndex]?.text ?? '');
+  const isAboveLatinName = !isHan && findLatinNames(lines[lineIndex + 1]?.text ?? '').length > 0;
+  return hasTitleAt(-1) || (hasTitleAt(2) && !isAboveLatinName) ? WEIGHTS.titleNearby : 0;
 }
 
 function scoreWords(name: string): number {
@@ -93,12 +96,24 @@ function scoreName(name: string, lineIndex: number, layout: CardLayout): number 
   );
 }
 
+/** A lone word is usually a logo. It is a given name when it is a mailbox and has a title below. */
+function isLoneGivenName(text: string, lineIndex: number, layout: CardLayout): boolean {
+  return (
+    isSingleNameWord(text) &&
+    layout.mailboxNames.includes(text.toLowerCase()) &&
+    containsRole(layout.lines[lineIndex + 1]?.text ?? '')
+  );
+}
+
 function findCandidates(layout: CardLayout): NameCandidate[] {
   return layout.lines.flatMap(({ text }, lineIndex) => {
     // The other column of a two-column card can add an address or a number to the name's line.
     const isAddressLine = isAddress(removeHanSpaces(text));
     const nameText = isAddressLine ? (/^(.*?)(?:\||\s{3,})/.exec(text)?.[1] ?? '') : text;
-    return [...findHanNames(nameText), ...findLatinNames(nameText.replace(/[+(]?\d.*/, ''))]
+    const latinNames = isLoneGivenName(text, lineIndex, layout)
+      ? [text]
+      : findLatinNames(nameText.replace(/[+(]?\d.*/, ''));
+    return [...findHanNames(nameText), ...latinNames]
       .filter((name) => !containsLegalForm(name) && !containsFieldLabel(name))
       .map((name) => ({ text: name, lineIndex, score: scoreName(name, lineIndex, layout) }))
       .filter((candidate) => candidate.score >= MIN_NAME_SCORE);

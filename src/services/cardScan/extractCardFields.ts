@@ -7,6 +7,7 @@ import { chooseNames } from './chooseNames';
 import { extractPhones } from './extractPhones';
 import { capitalizeName } from './findLatinNames';
 import { extractInternetAddresses } from './internetAddresses';
+import { joinStackedName } from './joinStackedName';
 
 /** A card has far less text. The limits bound the work for a photo of a page of print. */
 const MAX_LINE_COUNT = 100;
@@ -14,13 +15,17 @@ const MAX_LINE_LENGTH = 200;
 
 /** Finds the name, phones, emails and company in the recognized lines of one business card. */
 export function extractCardFields(lines: readonly TextLine[]): CardFields {
-  const parsedLines = lines
+  const normalizedLines = lines
     .filter((line) => line.text.trim() !== '')
     .slice(0, MAX_LINE_COUNT)
     .map(({ text, height }) => ({
+      text: normalizeCardText(text.slice(0, MAX_LINE_LENGTH)),
       height,
-      ...extractInternetAddresses(normalizeCardText(text.slice(0, MAX_LINE_LENGTH))),
     }));
+  const parsedLines = joinStackedName(normalizedLines).map(({ text, height }) => ({
+    height,
+    ...extractInternetAddresses(text),
+  }));
   const emails = [...new Set(parsedLines.flatMap((line) => line.emails))];
   const maxHeight = Math.max(...parsedLines.map((line) => line.height));
 

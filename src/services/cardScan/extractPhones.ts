@@ -16,7 +16,7 @@ const NOT_PHONE_PATTERNS = [
   /^(?:19|20)\d\d ?[.-] ?(?:0?[1-9]|1[0-2]) ?[.-] ?[0-3]?\d(?!\d)/, // 2024-03-18
   /^[0-3]?\d[.-][0-3]?\d[.-](?:19|20)\d\d$/, // 18.03.2024
   /^(?:19|20)\d\d ?- ?(?:19|20)\d\d$/, // 1998-2024
-  /^\d{5}-\d{4}$/, // ZIP+4
+  /^\d{5}-\d{3,4}$/, // ZIP+4, or a Brazilian postal code
   /^\d\d?\.\d\d ?- ?\d\d?\.\d\d$/, // opening hours
   /^\d{4}(?: \d{4}){3}/, // bank card
 ];
@@ -26,6 +26,11 @@ interface NumberRun {
   extension: string;
   textBefore: string;
   textAfter: string;
+}
+
+/** Joins an area code to the rest of its number after a slash: 0711/278 01234. */
+function joinAreaCodes(text: string): string {
+  return text.replace(/(^|[^\d\s-] ?)(0\d{2,4}) ?\/ ?(?=\d)/g, '$1$2 ');
 }
 
 /** Recognition confuses O with 0, and l or I with 1. */
@@ -83,7 +88,8 @@ function isPlausibleWithoutLabel(number: string, run: NumberRun): boolean {
   if (isFullNumber(number)) {
     return hasSeparators || (!isInsideCode && /^[014]/.test(number)) || run.textBefore === '';
   }
-  return hasSeparators && !isInsideCode && !isAddress(run.textBefore + run.text + run.textAfter);
+  const isInsideAddress = isAddress(run.textBefore + run.text + run.textAfter);
+  return hasSeparators && !isInsideCode && !isInsideAddress;
 }
 
 function isPhone(number: string, label: NumberLabel | null, run: NumberRun): boolean {
@@ -132,7 +138,7 @@ function extractLinePhones(line: string, previousLine: string): Phone[] {
 
 /** Returns each distinct phone of `lines`, which must be free of emails and websites. */
 export function extractPhones(lines: readonly string[]): Phone[] {
-  const compactLines = lines.map((line) => repairDigits(removeHanSpaces(line)));
+  const compactLines = lines.map((line) => joinAreaCodes(repairDigits(removeHanSpaces(line))));
   const phones = compactLines.flatMap((line, index) =>
     extractLinePhones(line, compactLines[index - 1] ?? ''),
   );

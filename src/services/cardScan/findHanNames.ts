@@ -4,6 +4,8 @@ import { containsRole, HAN_ROLE, HAN_TITLE_START, isDepartment } from './vocabul
 
 const HAN_RUN_PATTERN = new RegExp(`[${HAN}](?:[${HAN}\\s]*[${HAN}])?`, 'g');
 const TITLE_START_PATTERN = new RegExp(`^${HAN_TITLE_START}`);
+/** A title can be a field of work alone: 销售. */
+const TITLE_WORDS_PATTERN = new RegExp(`^${HAN_TITLE_START}{1,3}$`);
 const LEADING_TITLE_PATTERN = new RegExp(`^(?:.*${HAN_ROLE}|姓名|联系人|聯絡人)`);
 /** A transcribed name whose parts a middle dot separates: 阿依古丽·买买提. */
 const DOTTED_NAME_PATTERN = new RegExp(`^[${HAN}]{2,5}·[${HAN}]{2,5}$`);
@@ -25,7 +27,9 @@ function findNameBeforeTitle(run: string): string | undefined {
     .filter((prefix) => !/[副总總]$/.test(prefix))
     .filter((prefix) => {
       const remainder = compactRun.slice(prefix.length);
-      return containsRole(remainder) || isDepartment(remainder);
+      return (
+        containsRole(remainder) || isDepartment(remainder) || TITLE_WORDS_PATTERN.test(remainder)
+      );
     });
   const isBeforeTitleWord = (prefix: string): boolean =>
     TITLE_START_PATTERN.test(compactRun.slice(prefix.length));

@@ -1,7 +1,9 @@
 const COMMON_SUFFIX = '(?:com|net|org|edu|gov|cn|co|io|uk|hk|tw|sg|au|ca|de|fr|jp|ai|info|biz)';
 /** Recognition often reads the at sign as one of these symbols. */
 const AT_SIGN_PATTERN = /\s*@\s*|\s*[©®](?=[a-z0-9-]+\.[a-z]{2})/g;
-const DOTTED_LABEL_PATTERN = /\b(?:E|[Ee]-?[Mm]ail|E-?MAIL|Mail)\s?\.\s+/g;
+/** A label whose dot or dash would otherwise be read as part of the address. */
+const DOTTED_LABEL_PATTERN =
+  /\b(?:E|Mail)\s?\.\s+|\b(?:E-?[Mm]ail|E-?MAIL|e-mail) ?[.-]|\bemail ?\. /g;
 /** Not `\w`, which includes the separator `_` and would make backtracking exponential. */
 const SPACED_LOCAL_PART_PATTERN = /[a-z0-9+'-]+(?: ?[._] ?[a-z0-9+'-]+)*@/gi;
 const SPACED_DOMAIN_PATTERN = /@[a-z0-9-]+(?:\.[a-z0-9-]+| \. ?[a-z0-9-]+)*/gi;

@@ -31,9 +31,9 @@ const COMMON_GIVEN_NAMES = new Set(
 );
 
 export const NAME_PARTICLE = createAlternation(
-  'van von de der den del della di da dos du la le bin al',
+  'van von de der den del della di da dos du la le bin binti bint ibn al el ter ten',
 );
-export const NAME_PREFIX = createAlternation('Dr Mr Mrs Ms Miss Prof Sir Rev');
+export const NAME_PREFIX = createAlternation('Dr Mr Mrs Ms Miss Prof Sir Rev med Dipl\\.-Ing');
 export const GENERATION_SUFFIX = createAlternation('Jr Sr II III IV');
 /** Matched with its case, so that the surnames Ma and Do are not taken for degrees. */
 export const CREDENTIAL = createAlternation(`

@@ -8,7 +8,7 @@ const IDENTIFIER_PATTERN = createKeywordPattern(
    代码 代碼 注册 註冊 登记 登記 编号 編號 统编 統編 证号 證號 执业 執業 执照 许可 工号 备案 群号 日期`,
   `qq zip postcode postal box account acct a/c iban swift routing bank tax vat gst ein tin abn acn uen
    reg registration registered company_no company_number license licence lic nmls dre npi bar_no crd
-   id isbn icp duns charity permit`,
+   id isbn icp duns charity permit serial order_no siret siren cnpj gstin org\\.?_?nr`,
 );
 
 /** In order of precedence: "Tel/Fax" is a telephone, and "手机/微信" is a mobile. */
@@ -19,7 +19,7 @@ const LABEL_PATTERNS: [NumberLabel, RegExp][] = [
     'mobile',
     createKeywordPattern(
       '手机 手機 移动电话 行動 行动电话 手提 流動',
-      'mobile mobil mob cell cellular cellphone mp hp whatsapp',
+      'mobile mobil móvil mob cell cellular celular cellphone mp hp whatsapp',
     ),
   ],
   ['home', createKeywordPattern('住宅 宅电', 'home residence')],
@@ -30,7 +30,7 @@ const LABEL_PATTERNS: [NumberLabel, RegExp][] = [
       'office work direct main desk hotline toll ddi switchboard',
     ),
   ],
-  ['phone', createKeywordPattern('电话 電話', 'tel telephone phone ph call')],
+  ['phone', createKeywordPattern('电话 電話', 'tel tél telephone telefon phone ph call')],
   ['notPhone', IDENTIFIER_PATTERN],
   ['notPhone', createKeywordPattern('微信', 'wechat skype')],
 ];

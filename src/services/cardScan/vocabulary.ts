@@ -7,7 +7,7 @@ const HAN_ROLES = `
   设计师 設計師 律师 律師 医师 醫師 医生 醫生 会计师 會計師 建筑师 建築師 分析师 架构师 摄影师 攝影師
   咨询师 规划师 讲师 講師 老师 老師 教授 教练 研究员 研究員 业务员 博士 硕士 碩士 导师 院长 院長 校长
   校長 所长 厂长 廠長 店长 店長 部长 部長 处长 處長 科长 課長 局长 行长 会长 會長 社长 组长 执行官
-  技术官 财务官 运营官 執行長 協理 襄理 副理 副总 总助 编辑 編輯 记者 記者 主编 主厨 先生 女士 小姐`;
+  技术官 财务官 运营官 執行長 協理 襄理 副理 副总 总助 编辑 編輯 记者 記者 主编 主厨 书记 書記 会计 會計 先生 女士 小姐`;
 
 /** Words that can precede a role in a title, and so show where a name before it ends. */
 const HAN_ROLE_MODIFIERS = `
@@ -24,12 +24,13 @@ const LATIN_ROLES = `
   scientist physician surgeon dentist therapist nurse editor writer producer photographer chef lead
   head supervisor administrator strategist planner recruiter instructor coach trainer technician
   buyer secretary treasurer curator stylist artist illustrator veterinarian pharmacist proprietor
-  [a-z]+ologist`;
+  programmer banker teacher translator interpreter electrician plumber mechanic paralegal auditor
+  controller intern [a-z]+ologist`;
 
 const LATIN_ROLE_MODIFIERS = `
   senior sr junior chief general managing regional vice sales marketing product project program
   account business creative art technical software operations finance financial hr customer staff
-  founding graphic research key`;
+  founding graphic research key purchasing`;
 
 export const HAN_ROLE = createAlternation(HAN_ROLES);
 export const HAN_TITLE_START = createAlternation(HAN_ROLES + HAN_ROLE_MODIFIERS);
@@ -38,11 +39,12 @@ export const LATIN_TITLE_START = createAlternation(LATIN_ROLES + LATIN_ROLE_MODI
 export const HAN_LEGAL_FORM = createAlternation('公司 事务所 事務所 合伙企业 合作社 株式会社');
 export const LATIN_LEGAL_FORM = createAlternation(`
   inc incorporated llc llp pllc ltd limited corp corporation co company gmbh ag plc pty pte bhd
-  s\\.a b\\.v p\\.c l\\.l\\.c srl sarl`);
+  jsc k\\.k s\\.p\\.a s\\.a b\\.v p\\.c l\\.l\\.c srl sarl`);
 
 export const HAN_ORGANIZATION = createAlternation(`
   集团 集團 银行 銀行 分行 支行 大学 大學 学院 學院 学校 學校 中学 小学 医院 醫院 诊所 診所 研究院 研究所
-  设计院 中心 协会 協會 商会 基金会 委员会 工作室 出版社 旅行社 商行 酒店 饭店 飯店 餐厅 餐廳 厂 廠`);
+  设计院 中心 协会 協會 商会 基金会 委员会 工作室 出版社 旅行社 商行 酒店 饭店 飯店 餐厅 餐廳 批发部 经营部
+  经销部 门市部 [厂廠](?![长長]) 局$`);
 
 const HAN_INDUSTRIES = `
   科技 技术 技術 电子 電子 网络 網絡 信息 資訊 软件 智能 数据 物流 贸易 貿易 实业 實業 控股 资本 資本
@@ -57,11 +59,15 @@ const LATIN_ORGANIZATIONS = `
   design designs architects engineering construction electronics trading manufacturing motors energy
   health healthcare medical dental law legal bakery cafe coffee roasters brewing kitchen foods fitness
   photography press publishing gallery interiors plumbing landscaping analytics robotics networks
-  communications pharmaceuticals biotech travel salon supply works workshop sons brothers`;
+  communications pharmaceuticals biotech travel salon supply works workshop sons brothers traders`;
 
 const ROLE_PATTERN = createKeywordPattern(HAN_ROLES, LATIN_ROLES);
 const LEGAL_FORM_PATTERN = new RegExp(
   `${HAN_LEGAL_FORM}|[\\s,.]${LATIN_LEGAL_FORM}(?:[.,]|$| \\(| [${HAN}])`,
+  'i',
+);
+const FINAL_LEGAL_FORM_PATTERN = new RegExp(
+  `(?:${HAN_LEGAL_FORM}|[\\s,.]${LATIN_LEGAL_FORM}\\.?)$`,
   'i',
 );
 const ORGANIZATION_PATTERN = new RegExp(HAN_ORGANIZATION);
@@ -71,7 +77,7 @@ const DEPARTMENT_PATTERN =
 const ADDRESS_PATTERN = createKeywordPattern(
   '地址 [路街道巷弄段]\\s*\\d \\d\\s*[号號楼樓层層室栋棟座] 大厦 大廈 园区 工业区 [市省].{1,4}[区區县縣]',
   `address addr? street st road rd avenue ave boulevard blvd lane drive suite floor building bldg
-   district plaza highway parkway [a-z]{2}_\\d{5}`,
+   district plaza highway parkway [a-z]+-ku [a-z]{2}_\\d{5}`,
 );
 const SLOGAN_PATTERN = createKeywordPattern(
   `的 让 讓 您 我们 我們 为本 為本 至上 第一$ 共赢 共贏 成就 引领 專注 专注 致力 追求 打造 值得 主营
@@ -90,6 +96,10 @@ export function containsRole(text: string): boolean {
 
 export function containsLegalForm(text: string): boolean {
   return LEGAL_FORM_PATTERN.test(text);
+}
+
+export function endsWithLegalForm(text: string): boolean {
+  return FINAL_LEGAL_FORM_PATTERN.test(text.trim());
 }
 
 /** True for a kind of institution (大学, 医院), which is stronger evidence than a line of business. */
