@@ -173,6 +173,7 @@ describe('phones', () => {
     ['Tel 415-555-O142', ['work 415-555-0142']],
     ['Tel 0711/278 01234', ['work 0711 278 01234']],
     ['Móvil +34 612 345 678', ['mobile +34 612 345 678']],
+    ['0 713 555 0135 C 713 555 0136', ['work 713 555 0135', 'mobile 713 555 0136']],
     ['Tel 555-0142', ['work 555-0142']],
   ])('are read from %s', (line, expectedPhones) => {
     expect(extractLabeledPhones(line)).toEqual(expectedPhones);

@@ -12,6 +12,8 @@ const NUMBER_RUN_PATTERN =
   /(\(?\+? ?\(?\d(?:[\s().-]*\d){6,})(?:[\s,(]*(?:extension|extn?|x|#|转|轉|分机|分機)[\s.:]*(\d{1,6})(?![\d-])\)?)?/gi;
 const DASHED_EXTENSION_PATTERN = /^(.*\d{4} ?\d{3,4})-(\d{1,4})$/;
 const MOBILE_DIGITS_PATTERN = /^(?:(?:0086|86)?1[3-9]\d{9}|(?:440?|0)7[1-9]\d{8}|(?:886|0)9\d{8})$/;
+/** The label O, for office, recognized as a zero before a North American number. */
+const MISREAD_OFFICE_LABEL_PATTERN = /^0:? (?=\(?[2-9]\d\d\)?[ .-]?\d{3}[ .-]?\d{4}\b)/;
 const NOT_PHONE_PATTERNS = [
   /^(?:19|20)\d\d ?[.-] ?(?:0?[1-9]|1[0-2]) ?[.-] ?[0-3]?\d(?!\d)/, // 2024-03-18
   /^[0-3]?\d[.-][0-3]?\d[.-](?:19|20)\d\d$/, // 18.03.2024
@@ -36,6 +38,7 @@ function joinAreaCodes(text: string): string {
 /** Recognition confuses O with 0, and l or I with 1. */
 function repairDigits(text: string): string {
   return text
+    .replace(MISREAD_OFFICE_LABEL_PATTERN, 'O ')
     .replace(/(\d[ -]?)[Oo](?=\d)/g, (_, digit: string) => `${digit}0`)
     .replace(/(\d)[lI](?=\d)/g, (_, digit: string) => `${digit}1`);
 }
