@@ -3,24 +3,15 @@
  * each field. `npm run bench:cards` measures the held-out cards. With `-- --tuning` it measures the
  * tuning cards and prints each error with the recognized text.
  */
-import { chromium } from '@playwright/test';
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import type { CardFields } from '../../src/services/cardScan/cardFields';
 import { extractCardFields } from '../../src/services/cardScan/extractCardFields';
 import type { TextLine } from '../../src/services/platform/textReader';
-import { launchOptions } from '../browserTests/baseConfig';
-import { TesseractTextReader } from '../standIns/TesseractTextReader';
-import { drawCardPhoto, getPrintedLines, PHOTO_HEIGHT, PHOTO_WIDTH } from './drawCardPhoto';
+import { getPrintedLines } from './drawCardPhoto';
 import { HELD_OUT_CARDS } from './heldOutCards';
 import { MORE_TUNING_CARDS } from './moreTuningCards';
+import { recognizeCards } from './recognizeCards';
 import type { SampleCard } from './sampleCard';
-import { TESSERACT_ASSET_PATHS } from './tesseractAssets';
 import { TUNING_CARDS } from './tuningCards';
-
-const JPEG_QUALITY = 80;
 
 /** A field is correct when its whole value is: one wrong, missing or extra phone fails the card. */
 const FIELD_FORMATTERS: Record<string, (fields: CardFields) => string> = {
@@ -38,41 +29,6 @@ const FIELD_FORMATTERS: Record<string, (fields: CardFields) => string> = {
       .join(),
   emails: ({ emails }) => [...emails].sort().join(),
 };
-
-async function photographCards(cards: SampleCard[], outputDirectory: string): Promise<string[]> {
-  const browser = await chromium.launch(launchOptions);
-  const page = await browser.newPage({ viewport: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT } });
-  const photoPaths: string[] = [];
-  for (const [index, card] of cards.entries()) {
-    const photoPath = path.join(outputDirectory, `card${index}.jpg`);
-    await page.setContent(
-      `<body style="margin:0;filter:blur(0.6px)">${drawCardPhoto(card, index)}`,
-    );
-    await page.screenshot({ path: photoPath, quality: JPEG_QUALITY });
-    photoPaths.push(photoPath);
-  }
-  await browser.close();
-  return photoPaths;
-}
-
-async function recognizeCards(cards: SampleCard[]): Promise<TextLine[][]> {
-  const workDirectory = mkdtempSync(path.join(tmpdir(), 'ninekey-cards-'));
-  // Tesseract expects all language files in one directory.
-  for (const [fileName, filePath] of TESSERACT_ASSET_PATHS) {
-    if (fileName.endsWith('.gz')) copyFileSync(filePath, path.join(workDirectory, fileName));
-  }
-  const textReader = new TesseractTextReader({ langPath: workDirectory });
-  try {
-    const linesByCard: TextLine[][] = [];
-    for (const photoPath of await photographCards(cards, workDirectory)) {
-      linesByCard.push(await textReader.readLines(photoPath));
-    }
-    return linesByCard;
-  } finally {
-    await textReader.terminate();
-    rmSync(workDirectory, { recursive: true });
-  }
-}
 
 function findWrongFields(card: SampleCard, lines: TextLine[]): string[] {
   const actual = extractCardFields(lines);

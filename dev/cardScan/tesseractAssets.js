@@ -27,4 +27,4 @@ function serveTesseractAssets(request, response, next) {
   createReadStream(filePath).pipe(response);
 }
 
-module.exports = { serveTesseractAssets, TESSERACT_ASSET_PATHS };
+module.exports = { serveTesseractAssets };

@@ -1,30 +1,62 @@
-import type { Line, Page, PSM, Rectangle, Worker, WorkerOptions } from 'tesseract.js';
+import type { Block, Line, Page, PSM, Worker } from 'tesseract.js';
 
 import { containsHan } from '../../src/services/cardScan/cardText';
 import type { TextLine, TextReader } from '../../src/services/platform/textReader';
+import { cropRow, getBounds, type CroppedRow } from '../cardScan/cropRow';
+import { drawRowImage } from '../cardScan/drawRowImage';
 import { findTextRows } from '../cardScan/findTextRows';
 
 const BOTH_LANGUAGES = 'eng+chi_sim';
+const CHINESE = 'chi_sim';
 /** Below this confidence, out of 100, a line is usually a logo or the edge of the card. */
 const MIN_LINE_CONFIDENCE = 30;
 const SPARSE_TEXT_MODE = '11' as PSM;
 const SINGLE_LINE_MODE = '7' as PSM;
 const RAW_LINE_MODE = '13' as PSM;
 
-/** Each pass reads the rows again, and a row keeps its most confident reading. */
+/**
+ * Each pass reads every row, and a row keeps its most confident reading. `isAsPrinted` keeps the
+ * sizes and spacing within a row; otherwise each phrase is scaled to `textHeight` pixels.
+ */
 const ROW_PASSES = [
-  { languages: BOTH_LANGUAGES, mode: SINGLE_LINE_MODE, isForHanOnly: false },
-  { languages: 'chi_sim', mode: SINGLE_LINE_MODE, isForHanOnly: false },
-  { languages: 'chi_sim', mode: RAW_LINE_MODE, isForHanOnly: true },
+  { languages: BOTH_LANGUAGES, mode: SINGLE_LINE_MODE, textHeight: 32, isAsPrinted: true },
+  { languages: BOTH_LANGUAGES, mode: SINGLE_LINE_MODE, textHeight: 30, isAsPrinted: false },
+  { languages: CHINESE, mode: RAW_LINE_MODE, textHeight: 30, isAsPrinted: false },
+  { languages: CHINESE, mode: RAW_LINE_MODE, textHeight: 34, isAsPrinted: false },
 ];
 
-/** The Chinese data sets parameters that this build lacks, and each would be logged as an error. */
-const ENGINE_CONFIG = 'debug_file /dev/null';
+const ENGINE_CONFIG = [
+  // The Chinese data sets parameters that this build lacks, and each would be logged as an error.
+  'debug_file /dev/null',
+  // Names and email addresses are not dictionary words, and must not be corrected towards them.
+  'load_system_dawg 0',
+  'load_freq_dawg 0',
+].join('\n');
 
-type AssetPaths = Pick<Partial<WorkerOptions>, 'workerPath' | 'corePath'> & { langPath: string };
+/** The package's types omit the output that `layoutBlocks: true` requests. */
+type LayoutPage = Page & { layoutBlocks: Block[] | null };
 
-function getLines(page: Page): Line[] {
-  return (page.blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
+function getLines(blocks: Block[] | null): Line[] {
+  return (blocks ?? []).flatMap((block) => block.paragraphs).flatMap(({ lines }) => lines);
+}
+
+async function startWorker(): Promise<Worker> {
+  const { createWorker, OEM } = (await import('tesseract.js')).default;
+  // See tesseractAssets.js. Tesseract would request any asset whose path is missing from a CDN.
+  const assetUrl = `${window.location.origin}/tesseract`;
+  return createWorker(
+    BOTH_LANGUAGES,
+    OEM.LSTM_ONLY,
+    {
+      workerPath: `${assetUrl}/worker.min.js`,
+      corePath: assetUrl,
+      langPath: assetUrl,
+      cacheMethod: 'none',
+      // The job's promise rejects too. Without a handler, the error is also thrown uncaught.
+      errorHandler: () => undefined,
+    },
+    ENGINE_CONFIG,
+  );
 }
 
 async function configureWorker(worker: Worker, languages: string, mode: PSM): Promise<void> {
@@ -32,64 +64,57 @@ async function configureWorker(worker: Worker, languages: string, mode: PSM): Pr
   await worker.setParameters({ tessedit_pageseg_mode: mode, user_defined_dpi: '300' });
 }
 
-async function readRows(worker: Worker, image: string, rows: Rectangle[]): Promise<Line[]> {
-  const bestLines: (Line | undefined)[] = rows.map(() => undefined);
-  for (const { languages, mode, isForHanOnly } of ROW_PASSES) {
-    await configureWorker(worker, languages, mode);
-    for (const [index, rectangle] of rows.entries()) {
-      const bestLine = bestLines[index];
-      if (isForHanOnly && !containsHan(bestLine?.text ?? '')) continue;
-      const { data } = await worker.recognize(image, { rectangle }, { blocks: true });
-      const [line] = getLines(data);
-      if (line && line.confidence > (bestLine?.confidence ?? 0)) bestLines[index] = line;
-    }
-  }
-  return bestLines.filter((line) => line !== undefined);
+/** Straightens the image and returns its rows of text, from top to bottom. */
+async function findRows(worker: Worker, imageUri: string): Promise<CroppedRow[]> {
+  await configureWorker(worker, BOTH_LANGUAGES, SPARSE_TEXT_MODE);
+  const { data } = await worker.recognize(
+    imageUri,
+    { rotateAuto: true },
+    { text: false, layoutBlocks: true, imageGrey: true },
+  );
+  const page = data as LayoutPage;
+  const response = await fetch(page.imageGrey ?? imageUri);
+  const greyPage = await createImageBitmap(await response.blob());
+  return findTextRows(getLines(page.layoutBlocks).map((line) => line.bbox))
+    .map((rectangle) => cropRow(greyPage, rectangle))
+    .filter((row) => row.phrases.length > 0);
 }
 
-/** Real recognition for the preview and the accuracy benchmark. The engine loads on first use. */
+/** The English model reads Latin text better, except for pinyin's q with no u, which it reads as g. */
+function suitsChineseModel(text: string): boolean {
+  return containsHan(text) || /q(?!u)/.test(text);
+}
+
+async function readRows(worker: Worker, rows: CroppedRow[]): Promise<TextLine[]> {
+  const readings = rows.map((row) => ({ row, text: '', confidence: MIN_LINE_CONFIDENCE }));
+  for (const { languages, mode, textHeight, isAsPrinted } of ROW_PASSES) {
+    await configureWorker(worker, languages, mode);
+    for (const reading of readings) {
+      const { ink, phrases } = reading.row;
+      const image = drawRowImage(ink, isAsPrinted ? [getBounds(phrases)] : phrases, textHeight);
+      const { data } = await worker.recognize(image, {}, { blocks: true });
+      const [line] = getLines(data.blocks);
+      if (!line || line.confidence <= reading.confidence) continue;
+      if (languages === CHINESE && !suitsChineseModel(line.text)) continue;
+      reading.text = line.text.trim();
+      reading.confidence = line.confidence;
+    }
+  }
+  return readings
+    .filter(({ text }) => text !== '')
+    .map(({ row, text }) => ({ text, height: getBounds(row.phrases).height }));
+}
+
+/** Real recognition in a browser, for the preview and the accuracy benchmark. */
 export class TesseractTextReader implements TextReader {
   private worker: Worker | null = null;
 
-  /** Tesseract requests any asset whose path is missing from a CDN, so a browser passes all three. */
-  constructor(private readonly assetPaths: AssetPaths) {}
-
   /**
    * Finds the rows of text, then reads each row alone: Tesseract's page analysis breaks up large
-   * Chinese characters. Calls must not overlap, because they share one engine.
+   * Chinese characters. The engine loads on first use, and calls must not overlap.
    */
   async readLines(imageUri: string): Promise<TextLine[]> {
-    this.worker ??= await this.startWorker();
-    await configureWorker(this.worker, BOTH_LANGUAGES, SPARSE_TEXT_MODE);
-    const { data: page } = await this.worker.recognize(
-      imageUri,
-      { rotateAuto: true },
-      { blocks: true, imageGrey: true },
-    );
-    const rows = findTextRows(getLines(page).map((line) => line.bbox));
-    const lines = await readRows(this.worker, page.imageGrey ?? imageUri, rows);
-    return lines
-      .filter((line) => line.confidence >= MIN_LINE_CONFIDENCE)
-      .map((line) => ({ text: line.text.trim(), height: line.bbox.y1 - line.bbox.y0 }));
-  }
-
-  async terminate(): Promise<void> {
-    await this.worker?.terminate();
-    this.worker = null;
-  }
-
-  private async startWorker(): Promise<Worker> {
-    const { createWorker, OEM } = (await import('tesseract.js')).default;
-    return createWorker(
-      BOTH_LANGUAGES,
-      OEM.LSTM_ONLY,
-      {
-        ...this.assetPaths,
-        cacheMethod: 'none',
-        // The job's promise rejects too. Without a handler, the error is also thrown uncaught.
-        errorHandler: () => undefined,
-      },
-      ENGINE_CONFIG,
-    );
+    this.worker ??= await startWorker();
+    return readRows(this.worker, await findRows(this.worker, imageUri));
   }
 }
