@@ -53,9 +53,12 @@ describe('Chinese surnames', () => {
     [{ familyName: '万俟', givenName: '雪' }, 'mo qi xue'],
     [{ givenName: '長孫無忌' }, 'zhang sun wu ji'],
     [{ familyName: '尉', givenName: '迟恭' }, 'yu chi gong'],
+    [{ givenName: '小区' }, 'xiao ou'],
     [{ givenName: '小单' }, 'xiao shan'],
     [{ familyName: '阿', givenName: '區' }, 'a ou'],
     [{ givenName: '快递小单' }, 'kuai di xiao shan'],
+    [{ givenName: '销售-解明' }, 'xiao shou xie ming'],
+    [{ familyName: '单', givenName: '元' }, 'shan yuan'],
     [{ givenName: '客户曾总' }, 'ke hu zeng zong'],
     [{ givenName: '單' }, 'shan'],
     [{ givenName: '单', middleName: '伟' }, 'shan wei'],
@@ -71,6 +74,7 @@ describe('Chinese surnames', () => {
     [{ givenName: '欧阳小乐' }, 'ou yang xiao le'],
     [{ givenName: '乐' }, 'le'],
     [{ givenName: '乐乐' }, 'le le'],
+    [{ givenName: '杜鵑' }, 'du juan'],
     [{ givenName: '王解放' }, 'wang jie fang'],
   ])('keeps the ordinary reading for the given name of %j', (fields, expected) => {
     expect(getSpelling(fields)).toBe(expected);
@@ -94,9 +98,23 @@ describe('word readings', () => {
     ['廈門音樂廳', 'xia men yin yue ting'],
     ['长沙琴行', 'chang sha qin hang'],
     ['乐高', 'le gao'],
+    ['樂清電器', 'yue qing dian qi'],
+    ['𠮷单县', 'ji shan xian'],
+    ['律師行', 'lv shi hang'],
+    ['乾坤', 'qian kun'],
     ['单车旅行', 'dan che lv xing'],
   ])('reads the company %s without a surname', (company, expected) => {
     expect(getSpelling({ company })).toBe(expected);
+  });
+
+  it.each([
+    ['小区物业', 'xiao qu wu ye'],
+    ['阳光小区', 'yang guang xiao qu'],
+    ['洗车', 'xi che'],
+    ['秘書', 'mi shu'],
+    ['王明 单位', 'wang ming dan wei'],
+  ])('reads the ordinary word in the name %s without a surname reading', (givenName, expected) => {
+    expect(getSpelling({ givenName })).toBe(expected);
   });
 
   it('reads a job title after a surname', () => {

@@ -36,7 +36,7 @@ const SURNAME_READINGS = new Map<string, string>(
     贲: 'ben',
     啜: 'chuai',
     洗: 'xian',
-    郇: 'xun',
+    郇: 'huan',
     藏: 'zang',
     万俟: 'mo qi',
     尉迟: 'yu chi',
@@ -59,11 +59,31 @@ const COMPOUND_SURNAMES = new Set(
 /** Alone in the given name field, these are still surnames. Any other character is a given name. */
 const UNAMBIGUOUS_SURNAMES = '曾单解仇区朴查盖缪翟覃';
 
+/** Ordinary words that people save as a name, and whose first character is then no surname. */
+const COMMON_WORDS = new Set(
+  (
+    '小区 单位 单车 单元 单县 区域 区委 区政 区长 解放 查号 查询 乐器 乐队 乐团 乐园 秘书 员工 ' +
+    '种子 盖章 折扣 洗车 洗衣 洗浴 洗头 洗脚'
+  ).split(' '),
+);
+
+/** Common words that are a person's name when they stand alone. */
+const AMBIGUOUS_WORDS = ['小区', '解放'];
+
 /** Forms of address that precede a surname, as in 老王. */
 const FAMILIAR_PREFIXES = '老小阿';
 
 function getSimplifiedText(displayName: string, token: NameToken | undefined): string {
   return token?.isHan ? toSimplified(displayName.slice(token.start, token.end)) : '';
+}
+
+/** 单元 in one field is a word; 单 and 元 in two fields are a name. */
+function isCommonWord(displayName: string, tokens: readonly NameToken[], index: number): boolean {
+  const first = tokens[index];
+  const second = tokens[index + 1];
+  if (!first || first.part !== second?.part) return false;
+  const word = toSimplified(displayName.slice(first.start, second.end));
+  return COMMON_WORDS.has(word) && (tokens.length > 2 || !AMBIGUOUS_WORDS.includes(word));
 }
 
 function hasFamiliarPrefix(
@@ -82,14 +102,31 @@ function endsWithFormOfAddress(displayName: string, tokens: readonly NameToken[]
     tokens.length >= 4 &&
     tokens.every((token) => token.part === tokens[0]?.part) &&
     hasFamiliarPrefix(displayName, tokens, tokens.length - 2) &&
+    !isCommonWord(displayName, tokens, tokens.length - 2) &&
     !COMPOUND_SURNAMES.has(toSimplified(displayName.slice(0, 2)))
+  );
+}
+
+/** The index of the surname in a description, a separator and a name, as in 销售-解明, or -1. */
+function findSurnameAfterSeparator(displayName: string, tokens: readonly NameToken[]): number {
+  return tokens.findIndex(
+    (token, index) =>
+      index >= 2 &&
+      token.start !== tokens[index - 1]?.end &&
+      token.part === tokens[0]?.part &&
+      token.isHan &&
+      UNAMBIGUOUS_SURNAMES.includes(getSimplifiedText(displayName, token)) &&
+      !isCommonWord(displayName, tokens, index),
   );
 }
 
 /** The index of the surname's first token, or -1 when the name has no Chinese surname. */
 function findSurnameIndex(displayName: string, tokens: readonly NameToken[]): number {
   if (endsWithFormOfAddress(displayName, tokens)) return tokens.length - 1;
+  const separatedIndex = tokens.length >= 4 ? findSurnameAfterSeparator(displayName, tokens) : -1;
+  if (separatedIndex !== -1) return separatedIndex;
   const firstHanIndex = tokens.findIndex((token) => token.isHan);
+  if (isCommonWord(displayName, tokens, firstHanIndex)) return -1;
   const index = firstHanIndex + (hasFamiliarPrefix(displayName, tokens, firstHanIndex) ? 1 : 0);
   if (tokens[firstHanIndex]?.part === 'family') return index;
   // The surname is already in the family field, in another script.
