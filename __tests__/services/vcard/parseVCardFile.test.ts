@@ -90,6 +90,8 @@ describe('encodings', () => {
     ['quoted-printable GBK', 'N;CHARSET=GBK;ENCODING=QUOTED-PRINTABLE:=D5=C5;=C8=FD', '张三'],
     ['a GBK trail byte equal to a backslash', 'N;CHARSET=GBK:\xd5\x5c;\xc8\xfd', '誠三'],
     ['a Big5 trail byte equal to a backslash', 'N;CHARSET=Big5:\xb3\x5c;\xa5\x5c', '許功'],
+    ['a Windows code page', 'N;CHARSET=CP936:\xd5\xc5;\xc8\xfd', '张三'],
+    ['base64 text', 'N;CHARSET=UTF-8;ENCODING=BASE64:5bygO+S4iQ==', '张三'],
     ['ISO-8859-1', 'N;CHARSET=ISO-8859-1:M\xfcller', 'Müller'],
     ['ASCII text in an unknown charset', 'N;CHARSET=X-UNKNOWN:Byron', 'Byron'],
     ['invalid bytes in a property that is not imported', 'N:Byron\r\nX-FOO:\xff', 'Byron'],
@@ -119,6 +121,7 @@ describe('malformed cards', () => {
     ['groupCard', createCard('FN:Family', 'X-ADDRESSBOOKSERVER-KIND:group'), 'Family'],
     ['invalidEncoding', createCard('FN:\xd5\xc5\xc8\xfd', 'TEL:555-0100'), '555-0100'],
     ['invalidEncoding', createCard('FN:Ada', 'NOTE;CHARSET=GBK:\x81'), 'Ada'],
+    ['invalidEncoding', createCard('FN:Ada', 'NOTE;ENCODING=BASE64:!!'), 'Ada'],
     ['unknownCharset', createCard('FN;CHARSET=X-UNKNOWN:\xd5\xc5'), null],
   ])('reports %s', (reason, text, name) => {
     expect(parseVCardFile(encodeRawBytes(text))).toEqual({

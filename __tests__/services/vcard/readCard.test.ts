@@ -155,3 +155,16 @@ describe('photos', () => {
     expect(card).toMatchObject({ photoBase64: null, contact: { imageUri: null } });
   });
 });
+
+test("reads Outlook's additional numbers", () => {
+  const { phones } = parseContact('FN:Ada', 'X-MS-TEL;VOICE;ASSISTANT:555-0100');
+  expect(phones.map((phone) => phone.number)).toEqual(['555-0100']);
+});
+
+test.each([
+  ['text beside a plain separator', 'R=3BD;Sales', 'R;D'],
+  ['a separator when none is plain', 'Acme=3BSales', 'Acme'],
+])('a quoted-printable semicolon is %s', (_, value, company) => {
+  const contact = parseContact(`ORG;ENCODING=QUOTED-PRINTABLE:${value}`);
+  expect(contact).toMatchObject({ company, department: 'Sales' });
+});

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   getBOMEncoding,
   isomorphicDecode,
@@ -28,6 +29,7 @@ export class TextDecodingError extends Error {
 export interface ValueEncoding {
   charset: string;
   isQuotedPrintable: boolean;
+  isBase64: boolean;
 }
 
 /**
@@ -68,7 +70,8 @@ export function createFileDecoder(bytes: Uint8Array): FileDecoder {
     decodeChunk: (chunk) =>
       utf16Decoder ? utf16Decoder.decode(chunk, { stream: true }) : isomorphicDecode(chunk),
 
-    decodeValue(rawValue, { charset, isQuotedPrintable }) {
+    decodeValue(rawValue, { charset, isQuotedPrintable, isBase64 }) {
+      if (isBase64) return decodeRawText(decodeBase64(rawValue, charset), charset);
       if (isQuotedPrintable) return decodeRawText(decodeQuotedPrintable(rawValue), charset);
       // An editor that saves a file as Unicode adds a byte order mark and leaves CHARSET stale.
       if (!utf16Decoder) return decodeRawText(rawValue, bomEncoding ?? charset);
@@ -78,6 +81,15 @@ export function createFileDecoder(bytes: Uint8Array): FileDecoder {
       return rawValue;
     },
   };
+}
+
+/** Returns raw text, one character per byte. Line breaks become `\n`. */
+function decodeBase64(rawValue: string, charset: string): string {
+  try {
+    return isomorphicDecode(fromBase64(rawValue.replace(/[\s=]+/g, ''))).replace(/\r\n?/g, '\n');
+  } catch {
+    throw new TextDecodingError('invalidEncoding', charset);
+  }
 }
 
 /** Returns raw text, one character per byte. Line breaks become `\n`. */

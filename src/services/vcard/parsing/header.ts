@@ -5,6 +5,13 @@ const PARAMETER = /(?:"[^"]*"|[^;"]+)+/g;
 /** Samsung and Huawei write a custom label as `X-CUSTOM(CHARSET=UTF-8,ENCODING=...,text)`. */
 const CUSTOM_LABEL = /^(?:TYPE=)?X-CUSTOM\((?:CHARSET=([^,]*),)?(ENCODING=[^,]*,)?(.*)\)$/i;
 const DEFAULT_CHARSET = 'utf-8';
+/** Windows code page names that the WHATWG Encoding Standard does not list as labels. */
+const CHARSETS_BY_CODE_PAGE = new Map([
+  ['cp932', 'shift_jis'],
+  ['cp936', 'gbk'],
+  ['cp949', 'euc-kr'],
+  ['cp950', 'big5'],
+]);
 
 export interface EncodedText extends ValueEncoding {
   rawText: string;
@@ -20,7 +27,6 @@ export interface Header extends ValueEncoding {
   types: string[];
   /** The other parameters, by upper-case name. */
   parameters: Map<string, string>;
-  isBase64: boolean;
   customLabel: EncodedText | null;
   /** Cached by `readLabel`. */
   label?: string;
@@ -47,18 +53,28 @@ export function parseHeader(text: string): Header | null {
   return header;
 }
 
+function parseCharset(text: string): string {
+  const charset = text.toLowerCase() || DEFAULT_CHARSET;
+  return CHARSETS_BY_CODE_PAGE.get(charset) ?? charset;
+}
+
 function applyParameter(header: Header, parameter: string): void {
   const customLabel = CUSTOM_LABEL.exec(parameter);
   if (customLabel) {
     const [, charset = DEFAULT_CHARSET, encoding, rawText = ''] = customLabel;
-    header.customLabel = { rawText, charset, isQuotedPrintable: encoding !== undefined };
+    header.customLabel = {
+      rawText,
+      charset,
+      isQuotedPrintable: encoding !== undefined,
+      isBase64: false,
+    };
     return;
   }
 
   const equalsIndex = parameter.indexOf('=');
   const name = equalsIndex === -1 ? 'TYPE' : parameter.slice(0, equalsIndex).trim().toUpperCase();
   const value = parameter.slice(equalsIndex + 1).replace(/"/g, '');
-  if (name === 'CHARSET') header.charset = value.toLowerCase() || DEFAULT_CHARSET;
+  if (name === 'CHARSET') header.charset = parseCharset(value);
   else if (name !== 'TYPE' && name !== 'ENCODING') header.parameters.set(name, value);
   else if (/^\s*QUOTED-PRINTABLE\s*$/i.test(value)) header.isQuotedPrintable = true;
   else if (/^\s*(?:B|BASE64)\s*$/i.test(value)) header.isBase64 = true;

@@ -41,6 +41,8 @@ const HANDLERS = new Map<string, PropertyHandler>([
   ['X-EPOCSECONDNAME', applyNickname],
   ['X-ANDROID-CUSTOM', applyAndroidRow],
   ['TEL', applyPhone],
+  // Outlook's company, assistant and callback numbers.
+  ['X-MS-TEL', applyPhone],
   ['EMAIL', applyEmail],
   ['ADR', applyAddress],
   ['LABEL', (draft, property) => draft.addressLabels.push(property)],

@@ -48,7 +48,7 @@ function readCustomLabel({ customLabel }: Header, decoder: FileDecoder): string 
 }
 
 function readTypeLabel(header: Header, decoder: FileDecoder): string {
-  const encoding = { charset: header.charset, isQuotedPrintable: false };
+  const encoding = { charset: header.charset, isQuotedPrintable: false, isBase64: false };
   const types = header.types.map((type) => decoder.decodeValue(type, encoding).trim());
   const upperCaseTypes = new Set(types.map((type) => type.toUpperCase()));
 

@@ -4,6 +4,7 @@ import type { Property } from './propertyParser';
 const ESCAPE = /\\([\\;,:"nN])/g;
 /** In vCard 2.1 a backslash is otherwise text, as in `C:\new`. */
 const LEGACY_ESCAPE = /\\([;,:])/g;
+const ENCODED_SEMICOLON = /(?:\\|=5C)?=3B/gi;
 
 /** Decodes and unescapes the values of one card. Its methods throw `TextDecodingError`. */
 export class ValueReader {
@@ -28,7 +29,7 @@ export class ValueReader {
   /** Splits after decoding, because a GBK or Big5 trail byte can equal a backslash. */
   readComponents(property: Property | undefined, separator: ';' | ',' = ';'): string[] {
     if (!property) return [];
-    const text = this.decode(property);
+    const text = this.decode(escapeEncodedSemicolons(property));
     const hasEscapes = text.includes('\\');
     const components: string[] = [];
     // On Hermes, this loop is faster than `split` and `map`.
@@ -49,6 +50,16 @@ export class ValueReader {
   private unescape(text: string): string {
     return text.includes('\\') ? text.replace(this.escapePattern, resolveEscape) : text;
   }
+}
+
+/**
+ * Android writes a separator as `;` and a semicolon in the text as `=3B`. A value with no `;` comes
+ * from an exporter that encodes its separators too, and is returned unchanged.
+ */
+function escapeEncodedSemicolons(property: Property): Property {
+  const { header, rawValue } = property;
+  if (!header.isQuotedPrintable || !rawValue.includes(';')) return property;
+  return { header, rawValue: rawValue.replace(ENCODED_SEMICOLON, '\\;') };
 }
 
 function resolveEscape(_: string, character: string): string {
