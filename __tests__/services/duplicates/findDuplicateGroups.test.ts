@@ -25,6 +25,15 @@ describe('evidence', () => {
     ]);
   });
 
+  test.each([
+    ['CN', '+1 415 555 0100', '(415) 555-0100'],
+    ['US', '+86 138 0000 4321', '13800004321'],
+    ['US', '+44 7700 900123', '07700 900123'],
+  ])('in %s, the foreign number %s matches %s', async (region, left, right) => {
+    const contacts = [createPerson('Ann', right), createPerson('Annie', left)];
+    expect(await findGroups(contacts, region)).toHaveLength(1);
+  });
+
   test('an email address matches whatever its case', async () => {
     const [group] = await findGroups([
       createPerson('Bob', null, withEmail('Bob@Example.com')),
@@ -35,6 +44,7 @@ describe('evidence', () => {
 
   test.each([
     ['case and accents', createPerson('Chloé Dubois'), createPerson('chloe DUBOIS')],
+    ['simplified and traditional forms', createPerson('张学友'), createPerson('張學友')],
     ['swapped fields', createPerson('Anna Berg'), createPerson('Berg Anna')],
     [
       'one field or two',
@@ -49,6 +59,11 @@ describe('evidence', () => {
     ['empty values', createPerson('', ' ', withEmail('')), createPerson('', ' ', withEmail(''))],
     ['numbers without digits', createPerson('Ann', 'n/a'), createPerson('Bob', 'n/a')],
     ['extensions', createPerson('Ann', '4155550100,1'), createPerson('Bob', '4155550100,2')],
+    [
+      'two country codes',
+      createPerson('Ann', '+14155550100'),
+      createPerson('Bob', '+444155550100'),
+    ],
     ['homophones', createPerson('王涛'), createPerson('王滔')],
     [
       'a father and son',
@@ -108,6 +123,26 @@ describe('review reasons', () => {
 describe('chaining', () => {
   test('a switchboard number groups no colleagues', async () => {
     expect(await findGroups(createColleagues('4155550100'))).toEqual([]);
+  });
+
+  test.each([
+    ['no name', '', []],
+    ['only their company', 'Acme', ['nameOnly']],
+  ])('a switchboard number merges no colleagues saved with %s', async (_, company, expected) => {
+    const colleagues = Array.from({ length: 40 }, (_, index) =>
+      createPerson('', '4155550100', { company, ...withEmail(`user${index}@example.com`) }),
+    );
+    const groups = await findGroups(colleagues);
+    expect(groups.map((group) => group.reviewReason)).toEqual(expected);
+  });
+
+  test('a family landline does not hide a second entry of one member', async () => {
+    const groups = await findGroups([
+      createPerson('Ann Lee', '4155550100'),
+      createPerson('Bob Lee', '4155550100'),
+      createPerson('Ann Lee', '2065550117'),
+    ]);
+    expect(groups.map(getContactIds)).toEqual([['0', '1', '2']]);
   });
 
   test('a shared mailbox groups no colleagues', async () => {

@@ -1,11 +1,13 @@
 import type { ContactSummary } from '../contacts/contact';
+import { getNumberingPlan } from '../contacts/numberingPlan';
 import { getPhoneKey } from '../contacts/phoneNumber';
 import { getDisplayName } from '../names/displayName';
 import { forEachInSlices } from '../scheduling/forEachInSlices';
 import { createTimeSlicer } from '../scheduling/timeSlicer';
 import { findRoot, isClustered, linkNodes, MAX_NAME_COUNT, type ClusterNode } from './clusters';
 import type { DuplicateGroup, Evidence } from './duplicateGroup';
-import { getEmailKey, getNameKey } from './matchKeys';
+import { getKeysWithoutCallingCode } from './foreignNumbers';
+import { getEmailKey, getNameKey, getPersonKey } from './matchKeys';
 
 /** The contacts that have one value in common. */
 interface Bucket extends Evidence {
@@ -21,7 +23,7 @@ type BucketsByKey = Map<string, Bucket>;
  * Links are made from the strongest evidence to the weakest:
  * 1. A number or address that only a few names share links all its contacts.
  * 2. A switchboard number or shared mailbox links only contacts of the same name.
- * 3. A name links only contacts that are in no group yet, so a namesake never joins a real pair.
+ * 3. A name links contacts that are in no group yet, so a namesake never joins a real pair.
  */
 export async function findDuplicateGroups(
   contacts: readonly ContactSummary[],
@@ -45,21 +47,28 @@ export async function findDuplicateGroups(
     addToBucket(nameBuckets, node.nameKey, node, 'name', getDisplayName(contact));
   });
 
+  const homeCallingCode = getNumberingPlan(defaultRegion)?.callingCode ?? '';
+  await forEachInSlices(Array.from(phoneBuckets.keys()), slicer, (key) => {
+    for (const localKey of getKeysWithoutCallingCode(key, homeCallingCode)) {
+      addLocalCopies(phoneBuckets.get(key), phoneBuckets.get(localKey));
+    }
+  });
+
   const valueMatches = listMatches(phoneBuckets).concat(listMatches(emailBuckets));
   const nameMatches = listMatches(nameBuckets);
   const sharedValueNamesakes: ClusterNode[][] = [];
   await forEachInSlices(valueMatches, slicer, (bucket) => {
-    const nodesByName = partitionNodes(bucket.nodes, (node) => node.nameKey);
-    nodesByName.delete('');
-    if (nodesByName.size <= MAX_NAME_COUNT) linkNodes(bucket.nodes, null);
-    else nodesByName.forEach((namesakes) => sharedValueNamesakes.push(namesakes));
+    const nodesByPerson = partitionNodes(bucket.nodes, ({ contact, nameKey }) =>
+      getPersonKey(contact, nameKey, defaultRegion),
+    );
+    if (nodesByPerson.size <= MAX_NAME_COUNT) linkNodes(bucket.nodes, null);
+    else nodesByPerson.forEach((namesakes) => sharedValueNamesakes.push(namesakes));
   });
   await forEachInSlices(sharedValueNamesakes, slicer, (namesakes) => {
     linkNodes(namesakes, 'sharedValue');
   });
   await forEachInSlices(nameMatches, slicer, (bucket) => {
-    const ungroupedNodes = bucket.nodes.filter((node) => !isClustered(node));
-    linkNodes(ungroupedNodes, 'nameOnly');
+    linkNodes(selectNamesakes(bucket.nodes), 'nameOnly');
   });
 
   const groupsByRoot = createGroups(nodes);
@@ -76,6 +85,19 @@ export async function findDuplicateGroups(
   ];
 }
 
+/**
+ * The namesakes that are in no group. A single one joins a namesake who is grouped with other names,
+ * such as a family with one landline: that group is never merged, so it would hide the pair forever.
+ */
+function selectNamesakes(namesakes: readonly ClusterNode[]): ClusterNode[] {
+  const ungroupedNodes = namesakes.filter((node) => !isClustered(node));
+  if (ungroupedNodes.length !== 1) return ungroupedNodes;
+  const groupedNode = namesakes.find(
+    (node) => findRoot(node).cluster?.reviewReason === 'differentNames',
+  );
+  return groupedNode ? [groupedNode, ...ungroupedNodes] : [];
+}
+
 function addToBucket(
   buckets: BucketsByKey,
   key: string,
@@ -88,6 +110,12 @@ function addToBucket(
   if (!bucket) buckets.set(key, { kind, value, nodes: [node] });
   // A contact that lists one value twice is not its own duplicate.
   else if (bucket.nodes[bucket.nodes.length - 1] !== node) bucket.nodes.push(node);
+}
+
+/** A number that is written with the home calling code is no copy of a foreign number. */
+function addLocalCopies(foreignBucket: Bucket | undefined, localBucket: Bucket | undefined): void {
+  if (!foreignBucket || !localBucket || localBucket.value.includes('+')) return;
+  foreignBucket.nodes = [...new Set(foreignBucket.nodes.concat(localBucket.nodes))];
 }
 
 function listMatches(buckets: BucketsByKey): Bucket[] {
