@@ -36,6 +36,8 @@ it.each([
   ['pinyin with ü', 'lü xm', '[吕小明]'],
   ['Chinese characters', '小 明', '吕[小明]'],
   ['Chinese characters and pinyin', '吕ming', '[吕]小[明]'],
+  ['a simplified name by traditional characters', '呂小', '[吕小]明'],
+  ['the first and last syllable', 'lvming', '[吕]小[明]'],
   ['a Chinese company', '科技', '吕小明 / 星河[科技]'],
   ['a Chinese nickname', '班', '吕小明 / [班]长'],
   ['a contact without a number', 'оль', '[Ол]ьга'],
@@ -56,6 +58,12 @@ it.each([
 
 it('lists every contact for a blank query', () => {
   expect(describeMatches(' ')).toEqual(['Chloé Dubois', '吕小明', 'Ольга']);
+});
+
+it('finds a traditional name by simplified characters', () => {
+  const traditionalIndex = buildSearchIndex([createPerson('張學友')], { defaultRegion: 'CN' });
+  const [match] = searchByText(traditionalIndex, '张学');
+  expect(bracketRanges(describeTextMatch(match).title)).toBe('[張學]友');
 });
 
 it('ranks a name above a company', () => {

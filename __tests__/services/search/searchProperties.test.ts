@@ -51,8 +51,8 @@ function getReferenceRank(contact, query) {
   );
   const getInitials = (words) => words.map((word) => word[0]).join('');
   const getSuffixes = (words) => words.map((_, index) => words.slice(index));
-  const getOuterWords = (words) =>
-    tokens[0].isHan || words.length < 3 ? [] : [words[0], words.at(-1)];
+  const getPrefixesWithLastWord = (words) =>
+    words.map((_, index) => [...words.slice(0, index), words.at(-1)]);
   const rules = [
     [MatchRank.ExactInitials, (words) => getInitials(words) === query],
     [MatchRank.NamePrefix, (words) => words.join('').startsWith(query)],
@@ -65,9 +65,9 @@ function getReferenceRank(contact, query) {
     [
       MatchRank.PartialTokens,
       (words) =>
-        [...getSuffixes(words), getOuterWords(words)].some((sequence) =>
-          matchesTokenPrefixes(sequence, query),
-        ),
+        getSuffixes(words)
+          .flatMap(getPrefixesWithLastWord)
+          .some((sequence) => matchesTokenPrefixes(sequence, query)),
     ],
     [MatchRank.MidWord, (words) => query.length >= 3 && words.join('').includes(query)],
   ];

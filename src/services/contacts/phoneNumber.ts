@@ -15,6 +15,7 @@ export interface SplitNumber {
   isInternational: boolean;
 }
 
+const DIGIT = /[\d０-９]/;
 const PLAIN_NUMBER = /^\+?[\d ()-]*$/;
 const CHINA_MOBILE_NUMBER = /^(\+86)?[ -]?(1[3-9]\d)[ -]?(\d{4})[ -]?(\d{4})$/;
 const NORTH_AMERICAN_NUMBER = /^(\+1)?[ (-]*([2-9]\d\d)[ )-]*([2-9]\d\d)[ -]?(\d{4})$/;
@@ -25,6 +26,11 @@ const ARGENTINA_CALLING_CODE = '54';
 const EXTENSION_MARKER = /[,;]|ext(?=\D*\d)|分机|分機|转|轉|[xpw](?=[\s.]*\d)/i;
 /** No national number is this long and also starts with its own calling code. */
 const MIN_UNMARKED_INTERNATIONAL_LENGTH = 12;
+
+/** False for a blank number and for text such as "n/a". */
+export function hasDigit(number: string): boolean {
+  return DIGIT.test(number);
+}
 
 function removeTrunkPrefix(digits: string, plan: NumberingPlan): string {
   if (!digits.startsWith(plan.trunkPrefix)) return digits;
@@ -92,7 +98,7 @@ export function splitPhoneNumber(number: string, defaultRegion: string): SplitNu
  * included, whatever the formatting. Returns '' when `number` has no digits.
  */
 export function getPhoneKey(number: string, defaultRegion: string): string {
-  if (!/[\d０-９]/.test(number)) return '';
+  if (!hasDigit(number)) return '';
   const { plan, nationalNumber, extension } = splitPhoneNumber(number, defaultRegion);
   let key = plan ? `+${plan.callingCode}${nationalNumber}` : nationalNumber;
   if (plan?.callingCode === ARGENTINA_CALLING_CODE) {

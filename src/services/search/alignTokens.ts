@@ -1,7 +1,6 @@
 import { mapLettersToKeys } from '../names/keypad';
 import type { NameToken } from '../names/nameToken';
 import { type Criterion, MatchRank } from './criteria';
-import { hasMiddleNames } from './searchTerms';
 
 /** The letters `start` to `end` of the token's `reading` are part of the match. */
 export interface TokenSpan {
@@ -18,6 +17,7 @@ interface Alignment {
   tokens: readonly NameToken[];
   coverage: Coverage;
   isKeypad: boolean;
+  canSkipToLastToken?: boolean;
 }
 
 function countCommonPrefix(text: string, start: number, query: string): number {
@@ -36,6 +36,8 @@ function alignFrom(
   const { tokens, coverage, isKeypad } = alignment;
   const token = tokens[index];
   if (!token) return null;
+  const lastIndex = tokens.length - 1;
+  const canSkip = alignment.canSkipToLastToken && index + 1 < lastIndex;
   for (const reading of token.readings) {
     const text = isKeypad ? mapLettersToKeys(reading) : reading;
     const commonLength = countCommonPrefix(text, start, query);
@@ -44,7 +46,10 @@ function alignFrom(
       const span = { token, reading, start, end: start + length };
       if (length === query.length) return [span];
       if (coverage === 'whole' && span.end < reading.length) break;
-      const laterSpans = alignFrom(alignment, query.slice(length), index + 1, 0);
+      const remainder = query.slice(length);
+      const laterSpans =
+        alignFrom(alignment, remainder, index + 1, 0) ??
+        (canSkip ? alignFrom(alignment, remainder, lastIndex, 0) : null);
       if (laterSpans) return [span, ...laterSpans];
     }
   }
@@ -70,12 +75,12 @@ function alignMidWord(alignment: Alignment, query: string): TokenSpan[] | null {
   return null;
 }
 
+/** Prefers consecutive tokens. */
 function alignPartialTokens(alignment: Alignment, query: string): TokenSpan[] | null {
-  const { tokens } = alignment;
-  const spans = alignFromAnyToken(alignment, query);
-  if (spans || !hasMiddleNames(tokens)) return spans;
-  const outerTokens = [...tokens.slice(0, 1), ...tokens.slice(-1)];
-  return alignFrom({ ...alignment, tokens: outerTokens }, query, 0, 0);
+  return (
+    alignFromAnyToken(alignment, query) ??
+    alignFromAnyToken({ ...alignment, canSkipToLastToken: true }, query)
+  );
 }
 
 /** Locates, in `tokens`, the match that `criterion` found in the terms made from them. */

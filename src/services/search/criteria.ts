@@ -1,4 +1,5 @@
 import { getNumberingPlan } from '../contacts/numberingPlan';
+import { getCharacterForms } from '../names/simplifiedForms';
 import type { Column } from './column';
 import type { LiteralColumnName, SearchSection, SpellingColumnName } from './searchSection';
 import {
@@ -101,9 +102,15 @@ export function getNumberCriteria(dialString: string, defaultRegion: string): Cr
   return criteria;
 }
 
-/** Matches the Han `characters` in order, with any spaces or name dots between them. */
+/**
+ * Matches the Han `characters` in order, simplified or traditional, with any spaces or name dots
+ * between them.
+ */
 export function getHanPatternSource(characters: string): string {
-  return Array.from(characters).join('[ \u3000·]*');
+  return Array.from(characters, (character) => {
+    const forms = getCharacterForms(character);
+    return forms === character ? character : `[${forms}]`;
+  }).join('[ \u3000·]*');
 }
 
 export function getHanCriteria(characters: string): Criterion[] {

@@ -1,4 +1,5 @@
 import type { Phone } from '../contacts/contact';
+import { hasDigit } from '../contacts/phoneNumber';
 import { type Column, createColumn } from './column';
 import { getNumberTerms } from './numberTerms';
 import { compareEntries, type SearchEntry } from './searchEntry';
@@ -21,7 +22,7 @@ export interface SearchSection {
 }
 
 export function isCallable(phone: Phone): boolean {
-  return phone.number.trim() !== '';
+  return hasDigit(phone.number);
 }
 
 function createSpellingColumns(

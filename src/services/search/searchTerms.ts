@@ -10,6 +10,8 @@ export type Alphabet = 'letters' | 'keys';
  */
 export const TERM_START = '<';
 export const TERM_END = '>';
+/** Precedes the last token of a line of `tokenLines`. A space precedes each other token. */
+const LAST_TOKEN_START = '/';
 
 /** Longer spellings and queries are compared by this many characters. */
 export const MAX_TERM_LENGTH = 32;
@@ -26,7 +28,7 @@ export interface TokenTerms {
   wholeSpelling: string;
   /** The spelling from each later token to the end: `<taylor>`. */
   laterSpellings: string;
-  /** ` zack taylor`, one line for each way to read the name, for `createPartialTokenPattern`. */
+  /** ` zack/taylor`, one line for each way to read the name, for `createPartialTokenPattern`. */
   tokenLines: string;
 }
 
@@ -47,11 +49,6 @@ function getReadingSequences(tokens: readonly NameToken[]): string[][] {
   return sequences;
 }
 
-/** Partial tokens can leave out the middle names of a name such as Zoe Tess Adams. */
-export function hasMiddleNames(tokens: readonly NameToken[]): boolean {
-  return tokens.length > 2 && !tokens[0]?.isHan && !tokens[tokens.length - 1]?.isHan;
-}
-
 function addTerm(terms: string, text: string): string {
   const term = TERM_START + text + TERM_END;
   return terms !== '' && terms.includes(term) ? terms : terms + term;
@@ -60,17 +57,19 @@ function addTerm(terms: string, text: string): string {
 function addSequence(terms: TokenTerms, sequence: readonly string[]): void {
   let initials = '';
   let spelling = '';
+  let line = '\n';
   // From the last token to the first, because each spelling ends with the ones after it.
   for (let index = sequence.length - 1; index >= 0; index--) {
     const reading = sequence[index] as string;
     initials = reading[0] + initials;
     spelling = reading + spelling;
+    line = (index === sequence.length - 1 ? LAST_TOKEN_START : ' ') + reading + line;
     if (spelling.length > MAX_TERM_LENGTH) spelling = spelling.slice(0, MAX_TERM_LENGTH);
     if (index > 0) terms.laterSpellings = addTerm(terms.laterSpellings, spelling);
   }
   terms.initials = addTerm(terms.initials, initials);
   terms.wholeSpelling = addTerm(terms.wholeSpelling, spelling);
-  if (sequence.length > 1) terms.tokenLines += ' ' + sequence.join(' ') + '\n';
+  if (sequence.length > 1) terms.tokenLines += line;
 }
 
 function createEmptyTerms(): TokenTerms {
@@ -83,13 +82,8 @@ export function getTokenTerms(allTokens: readonly NameToken[]): Record<Alphabet,
   const letters = createEmptyTerms();
   const keys = createEmptyTerms();
   for (const letterSequence of getReadingSequences(tokens)) {
-    const keySequence = letterSequence.map(mapLettersToKeys);
     addSequence(letters, letterSequence);
-    addSequence(keys, keySequence);
-    if (hasMiddleNames(allTokens)) {
-      letters.tokenLines += ` ${letterSequence[0]} ${letterSequence[tokens.length - 1]}\n`;
-      keys.tokenLines += ` ${keySequence[0]} ${keySequence[tokens.length - 1]}\n`;
-    }
+    addSequence(keys, letterSequence.map(mapLettersToKeys));
   }
   return { letters, keys };
 }
@@ -103,8 +97,13 @@ export function getWordTerms(tokens: readonly NameToken[]): Record<Alphabet, str
   };
 }
 
-/** Matches `query` as prefixes of consecutive tokens. `query` holds only letters and digits. */
+/**
+ * Matches `query`, which holds only letters and digits, as prefixes of tokens in order. It can skip
+ * to the last token, past middle names. Other gaps would make backtracking exponential, and a long
+ * company name match most short queries. A match that starts in the last token is left to
+ * `laterSpellings`.
+ */
 export function createPartialTokenPattern(query: string): RegExp {
-  const optionalJumpToNextToken = '(?:\\w* )?';
-  return new RegExp(` ${query.split('').join(optionalJumpToNextToken)}`, 'g');
+  const optionalJump = `(?:\\w* |[\\w ]*${LAST_TOKEN_START})?`;
+  return new RegExp(` ${query.split('').join(optionalJump)}`, 'g');
 }
