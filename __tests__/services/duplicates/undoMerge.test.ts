@@ -105,3 +105,12 @@ describe('edits made since the merge', () => {
     expect(readQuickDials(database)).toEqual([quickDial]);
   });
 });
+
+test('no value is removed when the restored contacts are linked to the kept contact', async () => {
+  const { addressBook, undo } = await createMergedFixture();
+  const { phones } = await addressBook.readContact('kept');
+  // Android answers with the id of the contact to which it has linked the new entry.
+  jest.spyOn(addressBook, 'addContact').mockResolvedValue('kept');
+  await undo();
+  expect((await addressBook.readContact('kept')).phones).toEqual(expect.arrayContaining(phones));
+});

@@ -40,10 +40,11 @@ export async function undoMerge(
     }
   }
   // The members are read again because a restore gives them new contact ids.
-  for (const member of readMergeMembers(database, operationId)) {
-    returnMemberRows(database, merge.keptContactId, member);
-  }
-  const revertedContact = await revertKeptContact(dependencies, merge);
+  const members = readMergeMembers(database, operationId);
+  for (const member of members) returnMemberRows(database, merge.keptContactId, member);
+  // Android can link a restored contact to the kept one. A revert would then delete both copies.
+  const isLinked = members.some((member) => member.contactId === merge.keptContactId);
+  const revertedContact = isLinked ? null : await revertKeptContact(dependencies, merge);
 
   const undoOperationId = insertOperation(database, { kind: 'undo', operationId });
   try {
