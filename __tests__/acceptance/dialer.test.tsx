@@ -10,8 +10,6 @@ import { createTestEnvironment } from '../support/createTestEnvironment';
 import { flushUpdates, launchApp, openTab, pressControl, renderApp } from '../support/renderApp';
 
 const zack = createPerson('Zack Taylor', '(415) 555-0142', { id: 'zack' });
-/** The tab navigator updates its state from a timer after each switch. */
-const TAB_TRANSITION_MS = 50;
 const KEY_LABELS = { '*': 'Star', '#': 'Pound' };
 
 function getKey(character) {
@@ -43,7 +41,6 @@ async function openRecents(numbers) {
   const records = createCallRecords(environment.database, numbers);
   await launchApp(environment);
   await openTab('Recents');
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
   return { ...environment, records };
 }
 

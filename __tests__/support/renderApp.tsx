@@ -3,6 +3,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createTestEnvironment } from './createTestEnvironment';
 
+/** The tab navigator updates its state from a timer after each switch. */
+const TAB_TRANSITION_MS = 50;
+
 /** Renders the whole app on a new simulated phone that has `contacts`. */
 export async function renderApp(contacts = []) {
   return launchApp(await createTestEnvironment(contacts));
@@ -21,8 +24,14 @@ export async function relaunchApp(environment) {
 }
 
 /** Lets pending promises and zero-delay timers finish, and renders their results. */
-export function flushUpdates() {
-  return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export async function flushUpdates() {
+  await waitInAct(0);
+  // A list that the first pass rendered updates again in the next frame.
+  await waitInAct(0);
+}
+
+function waitInAct(durationMs) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
 }
 
 /** Presses the last control with this role and name, so an open sheet takes precedence. */
@@ -32,8 +41,9 @@ export async function pressControl(name, role = 'button') {
   await flushUpdates();
 }
 
-export function openTab(name) {
-  return pressControl(name, 'tab');
+export async function openTab(name) {
+  await pressControl(name, 'tab');
+  await waitInAct(TAB_TRANSITION_MS);
 }
 
 export async function openManageEntry(title) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_FAMILY, TEXT_STYLES, type TextVariant } from './theme/metrics';
 import type { ColorName } from './theme/palette';
-import { usePalette } from './theme/ThemeContext';
+import { createStylesHook } from './theme/ThemeContext';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,7 +21,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -31,7 +31,7 @@ export function AppText({
       style={[
         styles.base,
         variantStyles[variant],
-        { color: palette[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         style,
@@ -39,6 +39,11 @@ export function AppText({
     />
   );
 }
+
+const useColorStyles = createStylesHook(({ isDark, ...colors }) => {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(entries) as Record<ColorName, TextStyle>;
+});
 
 const variantStyles = StyleSheet.create(TEXT_STYLES);
 

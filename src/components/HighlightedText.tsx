@@ -12,7 +12,7 @@ export function HighlightedText({ text, ranges }: MarkedText): ReactElement {
   for (const { start, end } of ranges) {
     spans.push(
       text.slice(offset, start),
-      <Text key={start} testID="highlight" style={styles.match}>
+      <Text key={spans.length} testID="highlight" style={styles.match}>
         {text.slice(start, end)}
       </Text>,
     );

@@ -7,6 +7,7 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { ContactsGate } from '../shared/ContactsGate';
 import { LimitedAccessBanner } from '../shared/LimitedAccessBanner';
+import { useBackButton } from '../shared/useBackButton';
 import { DialerResults } from './DialerResults';
 import { KeypadPanel } from './KeypadPanel';
 
@@ -14,7 +15,8 @@ export function DialerScreen({ navigation }: TabScreenProps<'Dialer'>): ReactEle
   const { dialer } = useStores();
   const [isKeypadHidden, setIsKeypadHidden] = useState(false);
 
-  // The keypad returns when its tab is pressed, and when a call clears the input.
+  // The keypad returns on the back button, when its tab is pressed, and when a call clears the input.
+  useBackButton(isKeypadHidden, () => setIsKeypadHidden(false));
   useEffect(() => navigation.addListener('tabPress', () => setIsKeypadHidden(false)), [navigation]);
   useEffect(
     () =>

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -30,6 +31,8 @@ export function CallList({ calls, selection, isEditing, onDelete }: CallListProp
   const { formatDay } = useTranslation();
   const [optionsCall, setOptionsCall] = useState<Call | null>(null);
   const [editedRecord, setEditedRecord] = useState<CallRecord | null>(null);
+  const listRef = useRef<FlashListRef<CallListItem>>(null);
+  useScrollToTop(listRef);
   const items = useMemo(
     () => groupCallsByDay(calls).flatMap((day): CallListItem[] => [day.dayStart, ...day.calls]),
     [calls],
@@ -58,6 +61,7 @@ export function CallList({ calls, selection, isEditing, onDelete }: CallListProp
   return (
     <>
       <FlashList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { useTranslation } from '../../components/TranslationContext';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../stores/StoresContext';
+import { useBackButton } from '../shared/useBackButton';
 import { useRunAction } from '../shared/useRunAction';
 import { useSelection } from '../shared/useSelection';
 import { CallList } from './CallList';
@@ -26,6 +27,8 @@ export function RecentsScreen({ navigation }: TabScreenProps<'Recents'>): ReactE
   const selection = useSelection<number>();
   const [isEditing, setIsEditing] = useState(false);
   const selectedCount = selection.selectedIds.size;
+
+  useBackButton(isEditing, stopEditing);
 
   function stopEditing(): void {
     setIsEditing(false);
