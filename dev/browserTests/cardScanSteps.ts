@@ -50,6 +50,6 @@ export async function openDraft(app: PreviewPage, title: string): Promise<void> 
 export async function takeCardPhotos(app: PreviewPage, photoCount: number): Promise<void> {
   for (let count = 1; count <= photoCount; count++) {
     await app.pressButton(app.t('cardScan.shutter'));
-    await expect(app.getText(app.t('cardScan.shotCount', { count }))).toBeVisible();
+    await expect(app.getText(app.t('cardScan.photoCount', { count }))).toBeVisible();
   }
 }

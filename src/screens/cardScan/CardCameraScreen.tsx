@@ -75,7 +75,7 @@ export function CardCameraScreen({ navigation }: StackScreenProps<'CardCamera'>)
           <>
             <CardThumbnail imageKey={lastImageKey} />
             <AppText aria-live="polite" variant="label" color="secondaryText" isNumeric>
-              {t('cardScan.shotCount', { count: photoCount })}
+              {t('cardScan.photoCount', { count: photoCount })}
             </AppText>
           </>
         )}

@@ -40,8 +40,8 @@ export function ContactSearchList({
       {matches.length === 0 && query.trim() === '' ? (
         <EmptyState
           icon="account-multiple-outline"
-          title={t('contacts.nobodyTitle')}
-          message={t('contacts.nobodyMessage')}
+          title={t('contacts.noChoicesTitle')}
+          message={t('contacts.noChoicesMessage')}
         />
       ) : (
         <ContactList query={query} matches={matches} {...listProps} />

@@ -52,7 +52,7 @@ export function SectionIndexBar({ letters, onSelectLetter }: SectionIndexBarProp
     >
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('contacts.sectionIndex')}
         aria-valuemin={0}
         aria-valuemax={letters.length - 1}

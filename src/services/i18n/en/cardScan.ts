@@ -36,7 +36,7 @@ export const cardScan = {
     'What was read and Ninekey’s copy of each photo will be deleted. Your photo library is not changed.',
   cameraHint: 'Fit the card inside the frame',
   shutter: 'Take photo',
-  shotCount: { one: '1 photo', other: '%{count} photos' },
+  photoCount: { one: '1 photo', other: '%{count} photos' },
   cameraFailedTitle: 'The camera didn’t start',
   cameraFailedMessage: 'Close other apps that use the camera, then try again.',
   draftTitle: 'Review card',

@@ -8,8 +8,8 @@ export const contacts = {
   emptyTitle: 'No contacts yet',
   emptyMessage: 'Add someone, or bring contacts in from a vCard file.',
   importFile: 'Import a file',
-  nobodyTitle: 'No contacts to choose',
-  nobodyMessage: 'Contacts that you can choose will appear here.',
+  noChoicesTitle: 'No contacts to choose',
+  noChoicesMessage: 'Contacts that you can choose will appear here.',
   groupsAction: 'Groups',
   exportAction: 'Export',
 };

@@ -8,8 +8,8 @@ export const contacts = {
   emptyTitle: '还没有联系人',
   emptyMessage: '新建一位联系人，或从 vCard 文件导入。',
   importFile: '导入文件',
-  nobodyTitle: '没有可选的联系人',
-  nobodyMessage: '可以选择的联系人会显示在这里。',
+  noChoicesTitle: '没有可选的联系人',
+  noChoicesMessage: '可以选择的联系人会显示在这里。',
   groupsAction: '分组',
   exportAction: '导出',
 };
