@@ -62,5 +62,5 @@ test('check 11: statistics count five contacts, two with a company', async () =>
   await openManageEntry(/^Statistics/);
 
   expect(await screen.findByLabelText('Total contacts: 5')).toHaveTextContent(/Total contacts5/);
-  expect(screen.getByLabelText('With company: 2')).toHaveTextContent(/^2With company/);
+  expect(screen.getByLabelText('With company: 2')).toHaveTextContent(/With company40%2$/);
 });

@@ -10,7 +10,7 @@ export const recycleBin = {
   restoring: '正在恢复联系人',
   restored: { other: '已恢复 %{count} 位联系人' },
   restoredWithFailures: '已恢复 %{restoredCount} 位，%{failedCount} 位未能恢复。',
-  retention: '删除的联系人会在这里保留 %{days} 天，之后将被永久删除。',
+  retention: '删除的联系人会保留 %{days} 天，之后永久删除。',
   daysLeft: { other: '剩余 %{count} 天' },
   restore: '恢复',
   restoreNamed: '恢复%{name}',
