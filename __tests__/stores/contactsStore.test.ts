@@ -47,9 +47,10 @@ test('a contact keeps its groups when the app changes both its name and its numb
   const { addressBook, stores, getState } = await launch();
   const { createGroup, addMembers } = stores.groups.getState();
   addMembers(createGroup('Clients'), ['zack']);
+  const original = await addressBook.readContact('zack');
+  const saveContact = stores.contactRecords.getState().createSaver(original);
 
-  await addressBook.patchContact('zack', { givenName: 'Zoe', phones: [] });
-  await getState().refreshContact('zack');
+  await saveContact({ contact: { ...original, givenName: 'Zoe', phones: [] } });
   await getState().reloadContacts();
 
   expect(stores.groups.getState().groups[0].memberIds).toEqual(['zack']);

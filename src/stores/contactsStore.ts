@@ -1,10 +1,9 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { toContactSummary, type ContactSummary } from '../services/contacts/contact';
-import { createFingerprint } from '../services/contacts/fingerprint';
+import { belongsToAnotherPerson, saveFingerprint } from '../services/contacts/contactLinks';
 import { relinkContacts } from '../services/contacts/relinkContacts';
 import { reuseUnchangedContacts } from '../services/contacts/reuseUnchangedContacts';
-import { saveFingerprints } from '../services/database/contactLinkRepository';
 import type { Database } from '../services/database/database';
 import { hasErrorCode, type ContactsPermission } from '../services/platform/addressBook';
 import type { Services } from '../services/platform/services';
@@ -86,10 +85,10 @@ export function createContactsStore(services: Services, database: Database): Con
       const contact = await addressBook.readContact(contactId);
       const otherContacts = get().contacts.filter(({ id }) => id !== contactId);
       if (!contact) return publishContacts(otherContacts);
+      if (belongsToAnotherPerson(database, contactId, contact)) return readAllContacts();
 
-      // The app made this change, so it is the same person even if the name and numbers all differ.
-      saveFingerprints(database, new Map([[contactId, createFingerprint(contact)]]));
       await publishContacts([...otherContacts, toContactSummary(contact)]);
+      saveFingerprint(database, contact);
     }
 
     return {

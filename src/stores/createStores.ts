@@ -33,7 +33,7 @@ export interface Stores
 export function createStores(services: Services, database: Database): Stores {
   const settings = createSettingsStore(services, database);
   const contacts = createContactsStore(services, database);
-  const jobs = createJobsStore(services.wakeLock, contacts);
+  const jobs = createJobsStore(services, database, contacts);
   const dependencies = { services, database, settings, contacts, jobs };
 
   return {

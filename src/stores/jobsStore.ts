@@ -1,10 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { hasUnsettledWrites, settleWrites } from '../services/contacts/unsettledWrites';
+import type { Database } from '../services/database/database';
 import type { TranslationKey } from '../services/i18n/en';
-import type { WakeLock } from '../services/platform/system';
+import type { Services } from '../services/platform/services';
 import type { JobControl } from '../services/scheduling/jobControl';
 import { createTimeSlicer } from '../services/scheduling/timeSlicer';
 import type { ContactsStore } from './contactsStore';
+import { subscribeToRevision } from './storeDependencies';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -22,7 +25,10 @@ export interface JobProgress {
   isCancelling: boolean;
 }
 
-/** Serializes the work that changes the address book. Both runners reject with `BusyError`. */
+/**
+ * Serializes the work that changes the address book, and settles the writes that a kill or an error
+ * interrupted. Both runners reject with `BusyError` while another task runs.
+ */
 export interface JobsState {
   isBusy: boolean;
   progress: JobProgress | null;
@@ -31,14 +37,20 @@ export interface JobsState {
     titleKey: TranslationKey,
     task: (control: JobControl) => Promise<Result>,
   ): Promise<Result>;
-  /** Runs a short task, which calls `refreshContact` for each contact that it changes. */
+  /** Runs a short task, which refreshes the contacts that it changes. A rejection reloads all. */
   runEdit<Result>(task: () => Promise<Result>): Promise<Result>;
   cancelJob(): void;
 }
 
 export type JobsStore = StoreApi<JobsState>;
 
-export function createJobsStore(wakeLock: WakeLock, contacts: ContactsStore): JobsStore {
+export function createJobsStore(
+  { addressBook, wakeLock }: Services,
+  database: Database,
+  contacts: ContactsStore,
+): JobsStore {
+  let isSettlingDue = true;
+
   return createStore<JobsState>((set, get) => {
     function updateProgress(changes: Partial<JobProgress>): void {
       set(({ progress }) => ({ progress: progress && { ...progress, ...changes } }));
@@ -62,6 +74,18 @@ export function createJobsStore(wakeLock: WakeLock, contacts: ContactsStore): Jo
       };
     }
 
+    /** Call it with the lock held. Never rejects: after a failure, the next load tries again. */
+    async function settleInterruptedWrites(): Promise<void> {
+      try {
+        if (hasUnsettledWrites(database)) {
+          await settleWrites({ database, addressBook }).finally(contacts.getState().reloadContacts);
+        }
+        isSettlingDue = false;
+      } catch {
+        isSettlingDue = true;
+      }
+    }
+
     async function runExclusively<Result>(
       progress: JobProgress | null,
       task: () => Promise<Result>,
@@ -77,6 +101,12 @@ export function createJobsStore(wakeLock: WakeLock, contacts: ContactsStore): Jo
       }
     }
 
+    subscribeToRevision(contacts, () => {
+      if (!isSettlingDue || get().isBusy) return;
+      if (hasUnsettledWrites(database)) void runExclusively(null, settleInterruptedWrites);
+      else isSettlingDue = false;
+    });
+
     return {
       isBusy: false,
       progress: null,
@@ -90,11 +120,22 @@ export function createJobsStore(wakeLock: WakeLock, contacts: ContactsStore): Jo
               return await task(createJobControl());
             } finally {
               await contacts.getState().reloadContacts();
+              await settleInterruptedWrites();
               releaseWakeLock();
             }
           },
         ),
-      runEdit: (task) => runExclusively(null, task),
+      runEdit: (task) =>
+        runExclusively(null, async () => {
+          try {
+            return await task();
+          } catch (error) {
+            // A failed task can have changed any of its contacts.
+            await contacts.getState().reloadContacts();
+            await settleInterruptedWrites();
+            throw error;
+          }
+        }),
       cancelJob: () => updateProgress({ isCancelling: true }),
     };
   });

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { StoreDependencies } from './storeDependencies';
-import { subscribeToRevision } from './storeDependencies';
+import { subscribeToRevision, type StoreDependencies } from './storeDependencies';
 
 export interface ThumbnailsState {
   uriByContactId: ReadonlyMap<string, string>;

@@ -84,6 +84,24 @@ test.each([
   expect(readDeletedContacts(database)).toHaveLength(expectedCount);
 });
 
+test('a purge erases an entry that expired a day earlier', async () => {
+  const { database } = await deleteLinkedContact();
+  purgeExpiredContacts(database, Date.now() + 31 * millisecondsInDay);
+
+  purgeExpiredContacts(database, Date.now() + 32 * millisecondsInDay);
+
+  expect(readRows(database, [...LINKED_TABLES, deletedContactPhotos])).toEqual([]);
+});
+
+test('an entry returns when a clock that was set forward is corrected', async () => {
+  const { database } = await deleteLinkedContact();
+  purgeExpiredContacts(database, Date.now() + 365 * millisecondsInDay);
+
+  purgeExpiredContacts(database, Date.now());
+
+  expect(readDeletedContacts(database)).toHaveLength(1);
+});
+
 test.each([
   [-3, 30],
   [0, 30],

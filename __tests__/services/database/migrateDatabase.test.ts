@@ -4,6 +4,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { openSqlJsDatabase } from '../../../dev/standIns/sqlJsDatabase';
+import { CONTACT_ID_COLUMNS } from '../../../src/services/database/contactLinkRepository';
 import { insertGroup, readGroups } from '../../../src/services/database/groupRepository';
 import { migrateDatabase, MIGRATIONS } from '../../../src/services/database/migrateDatabase';
 import { createTestDatabase } from '../../support/createTestDatabase';
@@ -35,6 +36,16 @@ test('the migrations create exactly the columns of the Drizzle schema', async ()
     WHERE t.type = 'table' AND t.name NOT LIKE 'sqlite%'`);
 
   expect(actualColumns.flat().sort()).toEqual(expectedColumns.sort());
+});
+
+test('every contact id column has an index, so a bulk delete or restore is linear', async () => {
+  const database = await createTestDatabase();
+
+  const steps = CONTACT_ID_COLUMNS.flatMap((column) =>
+    database.all(sql`EXPLAIN QUERY PLAN SELECT * FROM ${column.table} WHERE ${column} = 'id'`),
+  );
+
+  expect(steps.filter(({ detail }) => !detail.startsWith('SEARCH'))).toEqual([]);
 });
 
 test('migrating from the first version equals a fresh install', async () => {

@@ -1,13 +1,11 @@
 import { InMemoryAddressBook } from '../../../dev/standIns/InMemoryAddressBook';
 import { openSqlJsDatabase } from '../../../dev/standIns/sqlJsDatabase';
+import { settleWrites } from '../../../src/services/contacts/unsettledWrites';
 import { migrateDatabase } from '../../../src/services/database/migrateDatabase';
 import { readOperations } from '../../../src/services/database/operationRepository';
 import { readTagStates } from '../../../src/services/database/tagStateRepository';
 import { isResumable } from '../../../src/services/tagging/operation';
-import {
-  discardOperation,
-  settleInterruptedOperations,
-} from '../../../src/services/tagging/runOperation';
+import { discardOperation } from '../../../src/services/tagging/runOperation';
 import { createPerson } from '../../support/createPerson';
 import {
   CLEAR_ALL,
@@ -76,7 +74,7 @@ async function createKillableFixture() {
 }
 
 async function relaunchAndResume(fixture) {
-  await settleInterruptedOperations(fixture.dependencies);
+  await settleWrites(fixture.dependencies);
   const operation = readOperations(fixture.database).find(isResumable);
   if (operation) await fixture.resumeOperation(operation.id);
 }

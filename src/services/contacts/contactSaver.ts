@@ -2,10 +2,12 @@ import { AddressBookError } from '../platform/addressBook';
 import { editNickname } from '../tagging/editNickname';
 import type { TaggingDependencies } from '../tagging/writeNickname';
 import type { Contact } from './contact';
+import { readNamesakeIds, writeLinkedContact } from './contactLinks';
 import { applyContactEdits } from './contactPatch';
-import { createFingerprint, isWeakMatch } from './fingerprint';
+import { createFingerprint, isSamePerson, isStrongMatch } from './fingerprint';
+import { relinkContacts } from './relinkContacts';
 import { addContactWithPhoto, PartialSaveError } from './saveContact';
-import { readExistingContact, writeChangedFields, writePhoto } from './verifiedWrites';
+import { readExistingContact, writePhoto } from './verifiedWrites';
 
 export interface ContactEdit {
   contact: Contact;
@@ -24,10 +26,12 @@ export function createContactSaver(
   dependencies: TaggingDependencies,
   original: Contact | null,
 ): ContactSaver {
-  const { addressBook } = dependencies;
+  const { database, addressBook } = dependencies;
   let contactId = original?.id ?? null;
   /** What the edits are compared with. Null for a new contact, where every value is an edit. */
   let baseline = original;
+  /** These existed beside the edited contact, so none of them is that contact under a new id. */
+  const namesakeIds = original ? readNamesakeIds(database, original) : [];
 
   async function addContact({ contact, photo }: ContactEdit): Promise<string> {
     try {
@@ -39,18 +43,38 @@ export function createContactSaver(
     }
   }
 
-  async function updateContact(id: string, { contact, photo }: ContactEdit): Promise<string> {
-    const current = await readExistingContact(addressBook, id);
-    const previous = baseline ?? current;
-    if (!isWeakMatch(createFingerprint(previous), createFingerprint(current))) {
-      throw new AddressBookError('notFound', `Contact id ${id} now belongs to another person`);
+  /** Follows the person when a sync has changed the contact id since the editor opened. */
+  async function readEditedContact(knownId: string): Promise<Contact> {
+    const contact = await addressBook.readContact(knownId);
+    if (contact && (!baseline || isSamePerson(baseline, contact))) return contact;
+
+    const contacts = await addressBook.listContacts();
+    relinkContacts(database, contacts);
+    const fingerprint = baseline && createFingerprint(baseline);
+    const [match, ...otherMatches] = contacts.filter(
+      (candidate) =>
+        fingerprint !== null &&
+        !namesakeIds.includes(candidate.id) &&
+        isStrongMatch(fingerprint, createFingerprint(candidate)),
+    );
+    if (!match || otherMatches.length > 0) {
+      throw new AddressBookError('notFound', `The contact that had id ${knownId} is not visible`);
     }
-    await writeChangedFields(addressBook, current, applyContactEdits(previous, contact, current));
+    contactId = match.id;
+    return readExistingContact(addressBook, match.id);
+  }
+
+  async function updateContact(knownId: string, { contact, photo }: ContactEdit): Promise<string> {
+    const current = await readEditedContact(knownId);
+    const { id } = current;
+    const previous = baseline ?? current;
+    await writeLinkedContact(dependencies, current, applyContactEdits(previous, contact, current));
     baseline = { ...contact, nickname: previous.nickname };
 
     try {
-      if (contact.nickname !== previous.nickname)
+      if (contact.nickname !== previous.nickname) {
         await editNickname(dependencies, id, contact.nickname);
+      }
       baseline = contact;
       if (photo !== undefined) await writePhoto(addressBook, id, photo);
     } catch (error) {

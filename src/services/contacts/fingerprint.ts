@@ -40,6 +40,11 @@ export function isWeakMatch(left: Fingerprint, right: Fingerprint): boolean {
   return left.name === right.name || haveCompatibleNumbers(left, right);
 }
 
+/** Whether two reads of one contact id show the same person. */
+export function isSamePerson(earlier: ContactSummary, later: ContactSummary): boolean {
+  return isWeakMatch(createFingerprint(earlier), createFingerprint(later));
+}
+
 /**
  * Maps ids of `stored` to ids of `current`, for the pairs whose strong match is unique in both
  * directions. Ambiguous entries are left out.

@@ -10,12 +10,9 @@ import {
   type DeletedContact,
 } from '../database/recycleBinRepository';
 import { AddressBookError, type AddressBook } from '../platform/addressBook';
+import { readLinkedContact, readNamesakeIds } from './contactLinks';
 import { isPatchEmpty } from './contactPatch';
-import {
-  moveRowsFromPlaceholder,
-  moveRowsToPlaceholder,
-  readNamesakeIds,
-} from './deletedContactLinks';
+import { moveRowsFromPlaceholder, moveRowsToPlaceholder } from './deletedContactLinks';
 import { createFingerprint, isStrongMatch } from './fingerprint';
 import { createMissingFieldsPatch, haveSameContent } from './missingFields';
 import { readExistingContact, writeMissingFields, writePhoto } from './verifiedWrites';
@@ -44,7 +41,7 @@ export async function moveToRecycleBin(
     if (isEarlierAttempt) await reconcileDelete(dependencies, earlierEntry);
   }
 
-  const contact = await readExistingContact(addressBook, contactId);
+  const contact = await readLinkedContact(dependencies, contactId);
   const photo = await addressBook.readPhoto(contactId);
   const entry = insertDeletedContact(
     database,

@@ -6,6 +6,7 @@ import {
 } from '../database/contactLinkRepository';
 import type { Database } from '../database/database';
 import type { ContactSummary } from './contact';
+import { createDetachedId } from './contactLinks';
 import {
   areFingerprintsEqual,
   createFingerprint,
@@ -19,9 +20,9 @@ type Fingerprints = ReadonlyMap<string, Fingerprint>;
 
 /**
  * Makes every stored contact id point at the person it was stored for, given the complete list of
- * visible `contacts`. Rows of a contact that is not visible are kept. Returns whether any row moved.
+ * visible `contacts`. Rows of a contact that is not visible are kept.
  */
-export function relinkContacts(database: Database, contacts: readonly ContactSummary[]): boolean {
+export function relinkContacts(database: Database, contacts: readonly ContactSummary[]): void {
   const current = new Map(contacts.map((contact) => [contact.id, createFingerprint(contact)]));
   const stored = readFingerprints(database);
   const newIdByOldId = findReassignments(stored, current);
@@ -30,15 +31,18 @@ export function relinkContacts(database: Database, contacts: readonly ContactSum
     return !previous || newIdByOldId.has(id) || !areFingerprintsEqual(previous, fingerprint);
   });
 
-  database.transaction((transaction) => {
-    reassignContactIds(transaction, newIdByOldId);
-    saveFingerprints(transaction, changed);
-    deleteUnreferencedFingerprints(
-      transaction,
-      [...stored.keys()].filter((id) => !current.has(id)),
-    );
-  });
-  return newIdByOldId.size > 0;
+  const missingIds = [...stored.keys()].filter((id) => !current.has(id));
+
+  try {
+    database.transaction((transaction) => {
+      reassignContactIds(transaction, newIdByOldId);
+      saveFingerprints(transaction, changed);
+      deleteUnreferencedFingerprints(transaction, missingIds);
+    });
+  } catch (error) {
+    // With no row to move every id is still right, so full storage need not block the contact list.
+    if (newIdByOldId.size > 0) throw error;
+  }
 }
 
 function findReassignments(stored: Fingerprints, current: Fingerprints): Map<string, string> {
@@ -63,7 +67,7 @@ function findReassignments(stored: Fingerprints, current: Fingerprints): Map<str
   for (const id of unconfirmed.keys()) {
     const isReused =
       claimedIds.has(id) || (current.has(id) && !matchesUnderSameId(id, isWeakMatch));
-    if (isReused && !newIdByOldId.has(id)) newIdByOldId.set(id, `detached:${Date.now()}:${id}`);
+    if (isReused && !newIdByOldId.has(id)) newIdByOldId.set(id, createDetachedId(id));
   }
   return newIdByOldId;
 }

@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Fingerprint } from '../contacts/fingerprint';
@@ -9,8 +9,8 @@ import { contactFingerprints, groupMembers } from './schema/core';
 import { duplicatesContactIdColumns } from './schema/duplicates';
 import { taggingContactIdColumns } from './schema/tagging';
 
-/** Every column that must follow a person when their contact id changes. */
-const CONTACT_ID_COLUMNS: SQLiteColumn[] = [
+/** Every column that must follow a person when their contact id changes. Each needs an index. */
+export const CONTACT_ID_COLUMNS: SQLiteColumn[] = [
   groupMembers.contactId,
   ...taggingContactIdColumns,
   ...callsContactIdColumns,
@@ -24,6 +24,19 @@ export function readFingerprints(database: Database): Map<string, Fingerprint> {
   return new Map(rows.map(({ contactId, name, numbers }) => [contactId, { name, numbers }]));
 }
 
+export function readFingerprint(database: Database, contactId: string): Fingerprint | undefined {
+  const isContact = eq(contactFingerprints.contactId, contactId);
+  return database.select().from(contactFingerprints).where(isContact).get();
+}
+
+export function readContactIdsByFingerprintName(database: Database, name: string): string[] {
+  const rows = database
+    .select()
+    .from(contactFingerprints)
+    .where(eq(contactFingerprints.name, name));
+  return rows.all().map((row) => row.contactId);
+}
+
 export function saveFingerprints(
   database: Database,
   fingerprints: ReadonlyMap<string, Fingerprint>,
@@ -33,6 +46,10 @@ export function saveFingerprints(
   database.run(sql`
     INSERT OR REPLACE INTO ${contactFingerprints} (contact_id, name, numbers)
     SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(${JSON.stringify(rows)})`);
+}
+
+export function deleteFingerprint(database: Database, contactId: string): void {
+  database.delete(contactFingerprints).where(eq(contactFingerprints.contactId, contactId)).run();
 }
 
 export function deleteUnreferencedFingerprints(database: Database, contactIds: string[]): void {
@@ -49,9 +66,18 @@ export function deleteUnreferencedFingerprints(database: Database, contactIds: s
 }
 
 /**
- * Moves the rows of each old contact id to its new id. Where a unique key already has a row for the
- * new id, the moved row replaces it. Call this inside a transaction.
+ * Moves the rows and the fingerprint of `oldId` to `newId`. Where a unique key already has a row for
+ * `newId`, the moved row replaces it. Call this inside a transaction.
  */
+export function reassignContactId(database: Database, oldId: string, newId: string): void {
+  for (const column of [contactFingerprints.contactId, ...CONTACT_ID_COLUMNS]) {
+    database.run(sql`
+      UPDATE OR REPLACE ${column.table} SET ${sql.identifier(column.name)} = ${newId}
+      WHERE ${column} = ${oldId}`);
+  }
+}
+
+/** Like `reassignContactId`, for any number of pairs in a fixed number of statements. */
 export function reassignContactIds(
   database: Database,
   newIdByOldId: ReadonlyMap<string, string>,
@@ -69,5 +95,18 @@ export function reassignContactIds(
       UPDATE OR REPLACE ${column.table}
       SET ${columnName} = substr(${columnName}, ${PENDING_ID_PREFIX.length + 1})
       WHERE ${column} GLOB ${`${PENDING_ID_PREFIX}*`}`);
+  }
+}
+
+/**
+ * Deletes the rows that belong to `contactIds`. A row whose contact id is nullable, such as a call
+ * record, is meaningful without the contact, so it is only unlinked.
+ */
+export function deleteRowsOfContacts(database: Database, contactIds: readonly string[]): void {
+  for (const column of CONTACT_ID_COLUMNS) {
+    const statement = column.notNull
+      ? sql`DELETE FROM ${column.table}`
+      : sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = NULL`;
+    database.run(sql`${statement} WHERE ${isInList(column, contactIds)}`);
   }
 }

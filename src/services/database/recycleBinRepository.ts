@@ -1,19 +1,14 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { and, count, desc, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, isNotNull, isNull, lte, ne } from 'drizzle-orm';
 
-import type { Fingerprint } from '../contacts/fingerprint';
 import type { Database } from './database';
 import { isInList } from './isInList';
-import { callsContactIdColumns } from './schema/calls';
-import { contactFingerprints, groupMembers } from './schema/core';
-import { duplicatesContactIdColumns } from './schema/duplicates';
 import { deletedContactPhotos, deletedContacts } from './schema/recycleBin';
-import { taggingContactIdColumns } from './schema/tagging';
 
 export type DeletedContact = typeof deletedContacts.$inferSelect;
 
 /** An unconfirmed delete may have left the contact in the address book. */
-const IS_LISTED = ne(deletedContacts.state, 'deleting');
+const IS_LISTED = and(ne(deletedContacts.state, 'deleting'), isNull(deletedContacts.expiredAt));
 
 export function insertDeletedContact(
   database: Database,
@@ -61,11 +56,20 @@ export function countDeletedContacts(database: Database): number {
   return row?.count ?? 0;
 }
 
-export function readIdsDeletedUntil(database: Database, timestamp: number): number[] {
+/** Marks the entries deleted until `cutoffTime` as expired, and removes the mark from later ones. */
+export function updateExpiryMarks(database: Database, cutoffTime: number, now: number): void {
+  const { deletedAt, expiredAt } = deletedContacts;
+  const hasExpired = and(IS_LISTED, lte(deletedAt, cutoffTime));
+  const isMarkedEarly = and(isNotNull(expiredAt), gt(deletedAt, cutoffTime));
+  database.update(deletedContacts).set({ expiredAt: now }).where(hasExpired).run();
+  database.update(deletedContacts).set({ expiredAt: null }).where(isMarkedEarly).run();
+}
+
+export function readIdsExpiredUntil(database: Database, timestamp: number): number[] {
   const rows = database
     .select({ id: deletedContacts.id })
     .from(deletedContacts)
-    .where(and(IS_LISTED, lte(deletedContacts.deletedAt, timestamp)));
+    .where(lte(deletedContacts.expiredAt, timestamp));
   return rows.all().map((row) => row.id);
 }
 
@@ -81,40 +85,4 @@ export function readDeletedContactPhoto(database: Database, id: number): Uint8Ar
     .where(eq(deletedContactPhotos.deletedContactId, id))
     .get();
   return row ? fromBase64(row.base64) : null;
-}
-
-export function readFingerprint(database: Database, contactId: string): Fingerprint | undefined {
-  const isContact = eq(contactFingerprints.contactId, contactId);
-  return database.select().from(contactFingerprints).where(isContact).get();
-}
-
-export function readContactIdsByFingerprintName(database: Database, name: string): string[] {
-  const rows = database
-    .select()
-    .from(contactFingerprints)
-    .where(eq(contactFingerprints.name, name));
-  return rows.all().map((row) => row.contactId);
-}
-
-export function deleteFingerprint(database: Database, contactId: string): void {
-  database.delete(contactFingerprints).where(eq(contactFingerprints.contactId, contactId)).run();
-}
-
-/**
- * Deletes the rows that belong to `contactIds`. A row whose contact id is nullable, such as a call
- * record, is meaningful without the contact, so it is only unlinked.
- */
-export function deleteRowsOfContacts(database: Database, contactIds: readonly string[]): void {
-  const columns = [
-    groupMembers.contactId,
-    ...taggingContactIdColumns,
-    ...callsContactIdColumns,
-    ...duplicatesContactIdColumns,
-  ];
-  for (const column of columns) {
-    const statement = column.notNull
-      ? sql`DELETE FROM ${column.table}`
-      : sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = NULL`;
-    database.run(sql`${statement} WHERE ${isInList(column, contactIds)}`);
-  }
 }

@@ -1,3 +1,4 @@
+import { readExistingContact } from '../contacts/verifiedWrites';
 import {
   finishOperation,
   insertOperation,
@@ -46,8 +47,7 @@ export async function editNicknameInOperation(
 ): Promise<void> {
   const { database, addressBook } = dependencies;
   await reconcileIntendedEntries(dependencies);
-  const contact = await addressBook.readContact(contactId);
-  if (!contact) throw new AddressBookError('notFound', `No visible contact has id ${contactId}`);
+  const contact = await readExistingContact(addressBook, contactId);
   if (contact.nickname === (nickname || null)) return;
 
   const target = { contactId, contactName: getContactTitle(contact) };

@@ -12,7 +12,7 @@ import { planUndo } from './planUndo';
 
 export type RequestPlanner = (target: NamedContact, current: NicknameRecord) => NicknamePlan;
 
-export const NOT_FOUND_PLAN: SkipPlan = { action: 'skip', reason: 'notFound' };
+const NOT_FOUND_PLAN: SkipPlan = { action: 'skip', reason: 'notFound' };
 
 /** Reads what `request` needs from the database once, and returns the planner for its contacts. */
 export function createRequestPlanner(database: Database, request: NicknameRequest): RequestPlanner {

@@ -1,16 +1,14 @@
-import {
-  finishOperation,
-  readEntries,
-  readOperation,
-  readOperations,
-} from '../database/operationRepository';
+import { isSamePerson } from '../contacts/fingerprint';
+import { finishOperation, readEntries, readOperation } from '../database/operationRepository';
+import type { AddressBook } from '../platform/addressBook';
 import type { JobControl } from '../scheduling/jobControl';
 import type { NamedContact } from './namedContact';
-import { needsSettling, type Operation } from './operation';
-import { createRequestPlanner, NOT_FOUND_PLAN } from './requestPlanner';
+import type { Operation } from './operation';
+import { createRequestPlanner } from './requestPlanner';
 import {
   createNicknameWriter,
   reconcileIntendedEntries,
+  skipMissingContact,
   writeNickname,
   type TaggingDependencies,
 } from './writeNickname';
@@ -25,7 +23,7 @@ export async function runOperation(
   contacts: readonly NamedContact[],
   control: JobControl,
 ): Promise<Operation> {
-  const { database } = dependencies;
+  const { database, addressBook } = dependencies;
   const { request } = readOperation(database, operationId);
   if (request.kind === 'merge') throw new Error(`Operation ${operationId} is a merge`);
   await reconcileIntendedEntries(dependencies);
@@ -41,15 +39,25 @@ export async function runOperation(
   for (const entry of queuedEntries) {
     if (control.isCancelled()) break;
     const target = contactsById.get(entry.contactId);
-    await writeNickname(writer, entry, (current) =>
-      target ? planRequest(target, current) : NOT_FOUND_PLAN,
-    );
+    // A batch only adds tags, so it omits the read that protects another person's text.
+    if (target && (request.kind === 'batch' || !(await isIdReused(addressBook, target)))) {
+      await writeNickname(writer, entry, (current) => planRequest(target, current));
+    } else {
+      skipMissingContact(writer, entry);
+    }
     completedCount += 1;
     await control.reportProgress(completedCount, entries.length);
   }
 
   finishOperation(database, operationId);
   return readOperation(database, operationId);
+}
+
+/** Whether a sync gave the contact id to another person after `contact` was loaded. */
+async function isIdReused(addressBook: AddressBook, { contact }: NamedContact): Promise<boolean> {
+  // `writeNickname` reads the contact too, and reports why that fails.
+  const current = await addressBook.readContact(contact.id).catch(() => null);
+  return current !== null && !isSamePerson(contact, current);
 }
 
 /** Finishes an interrupted operation without writing. What it already wrote stays, and is logged. */
@@ -59,18 +67,4 @@ export async function discardOperation(
 ): Promise<void> {
   await reconcileIntendedEntries(dependencies);
   finishOperation(dependencies.database, operationId);
-}
-
-/**
- * Runs at launch. Finishes the interrupted operations that `needsSettling` selects. The others
- * remain for the resume offer.
- */
-export async function settleInterruptedOperations(
-  dependencies: TaggingDependencies,
-): Promise<void> {
-  const { database } = dependencies;
-  await reconcileIntendedEntries(dependencies);
-  for (const operation of readOperations(database)) {
-    if (needsSettling(operation)) finishOperation(database, operation.id);
-  }
 }

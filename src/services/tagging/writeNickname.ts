@@ -88,6 +88,13 @@ export async function writeNickname(
   return commitResult({ ...unchanged, status: 'failed', reason, stateAfter });
 }
 
+/** Reads nothing from the address book, where a failed lookup can list every contact. */
+export function skipMissingContact({ journal }: NicknameWriter, queuedEntry: OperationEntry): void {
+  const state = journal.readTagState(queuedEntry.contactId);
+  const states = { stateBefore: state, stateAfter: state };
+  journal.commitResult({ ...queuedEntry, ...states, status: 'skipped', reason: 'notFound' });
+}
+
 /**
  * Settles every write that an interruption left with an unknown result: one that reached the address
  * book is committed, and one that did not is queued again. Safe to repeat. It must run before any

@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Contact } from '../../services/contacts/contact';
 import { createContactSaver, type ContactSaver } from '../../services/contacts/contactSaver';
-import { PartialSaveError } from '../../services/contacts/saveContact';
 import { readTagState } from '../../services/database/tagStateRepository';
 import type { StoreDependencies } from '../storeDependencies';
 
@@ -40,14 +39,9 @@ export function createContactRecordsStore({
       const { refreshContact } = contacts.getState();
       return (edit) =>
         jobs.getState().runEdit(async () => {
-          try {
-            const contactId = await saveContact(edit);
-            await refreshContact(contactId);
-            return contactId;
-          } catch (error) {
-            if (error instanceof PartialSaveError) await refreshContact(error.contactId);
-            throw error;
-          }
+          const contactId = await saveContact(edit);
+          await refreshContact(contactId);
+          return contactId;
         });
     },
   }));

@@ -1,11 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Contact } from '../../services/contacts/contact';
-import {
-  moveToRecycleBin,
-  reconcileRecycleBin,
-  restoreDeletedContact,
-} from '../../services/contacts/recycleBin';
+import { moveToRecycleBin, restoreDeletedContact } from '../../services/contacts/recycleBin';
 import {
   moveContactsToRecycleBin,
   restoreDeletedContacts,
@@ -19,7 +15,6 @@ import {
 import {
   countDeletedContacts,
   readDeletedContacts,
-  readUnconfirmedEntries,
 } from '../../services/database/recycleBinRepository';
 import { subscribeToRevision, type StoreDependencies } from '../storeDependencies';
 
@@ -53,30 +48,21 @@ export function createRecycleBinStore({
   const dependencies = { database, addressBook: services.addressBook };
   const { refreshContact, reloadContacts } = contacts.getState();
   const { runEdit, runJob } = jobs.getState();
-  let hasReconciled = false;
 
   return createStore<RecycleBinState>((set, get) => {
-    function reconcileOnce(): void {
-      if (hasReconciled) return;
-      hasReconciled = true;
-      if (readUnconfirmedEntries(database).length === 0) return;
-      // After a failure the snapshots are intact, and the next launch tries again.
-      runEdit(() => reconcileRecycleBin(dependencies).then(reloadContacts)).catch(() => undefined);
-    }
-
-    function runMaintenance(): void {
+    /** It waits for a running task, which may be restoring an entry that has just expired. */
+    function purgeAndCountEntries(): void {
       if (contacts.getState().status !== 'ready' || jobs.getState().isBusy) return;
       try {
         purgeExpiredContacts(database, Date.now());
-        set({ deletedCount: countDeletedContacts(database) });
-        reconcileOnce();
       } catch {
-        set({ hasLoadFailed: true });
+        // Full storage must not hide the recycle bin, and the next call purges again.
       }
+      set({ deletedCount: countDeletedContacts(database) });
     }
 
-    subscribeToRevision(contacts, runMaintenance);
-    jobs.subscribe(runMaintenance);
+    subscribeToRevision(contacts, purgeAndCountEntries);
+    jobs.subscribe(purgeAndCountEntries);
 
     return {
       deletedCount: 0,

@@ -11,17 +11,12 @@ import { toOperationTarget, type NamedContact } from '../../services/tagging/nam
 import {
   isNicknameChanged,
   isResumable,
-  needsSettling,
   type NicknameRequest,
   type Operation,
   type OperationEntry,
   type OperationTarget,
 } from '../../services/tagging/operation';
-import {
-  discardOperation,
-  runOperation,
-  settleInterruptedOperations,
-} from '../../services/tagging/runOperation';
+import { discardOperation, runOperation } from '../../services/tagging/runOperation';
 import { subscribeToRevision, type StoreDependencies } from '../storeDependencies';
 
 export interface SingleWriteResult {
@@ -107,25 +102,7 @@ export function createOperationsStore(storeDependencies: StoreDependencies): Ope
   }
 
   return createStore<OperationsState>((set) => {
-    function reloadOperations(): void {
-      const operations = readOperations(database);
-      set({ operations });
-      // While a task holds the lock, an unfinished operation is running and not interrupted.
-      if (!jobs.getState().isBusy && operations.some(needsSettling)) void settleOperations();
-    }
-
-    async function settleOperations(): Promise<void> {
-      try {
-        await jobs.getState().runEdit(async () => {
-          await settleInterruptedOperations(dependencies);
-          await contacts.getState().reloadContacts();
-        });
-      } catch {
-        // The next read of the address book tries again, and every write reconciles first.
-      }
-    }
-
-    subscribeToRevision(contacts, reloadOperations);
+    subscribeToRevision(contacts, () => set({ operations: readOperations(database) }));
 
     return {
       operations: [],
@@ -156,11 +133,8 @@ export function createOperationsStore(storeDependencies: StoreDependencies): Ope
       writeOneContact: (request, target) =>
         jobs.getState().runEdit(async () => {
           const operationId = insertOperation(database, request, [toOperationTarget(target)]);
-          try {
-            await runOperation(dependencies, operationId, [target], SILENT_CONTROL);
-          } finally {
-            await contacts.getState().refreshContact(target.contact.id);
-          }
+          await runOperation(dependencies, operationId, [target], SILENT_CONTROL);
+          await contacts.getState().refreshContact(target.contact.id);
           const [entry] = readEntries(database, operationId);
           const isChanged = entry !== undefined && isNicknameChanged(entry);
           return { operationId, isChanged, reason: entry?.reason ?? null };

@@ -8,6 +8,7 @@ export const coreMigration: readonly string[] = [
     name TEXT NOT NULL,
     numbers TEXT NOT NULL
   )`,
+  `CREATE INDEX contact_fingerprints_name ON contact_fingerprints (name)`,
   `CREATE TABLE contact_groups (
     id INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL,
     name TEXT NOT NULL

@@ -36,4 +36,5 @@ export const taggingMigration: readonly string[] = [
     state_after TEXT
   )`,
   `CREATE INDEX operation_entries_operation_id ON operation_entries (operation_id)`,
+  `CREATE INDEX operation_entries_contact_id ON operation_entries (contact_id)`,
 ];

@@ -13,4 +13,5 @@ export const callsMigration: readonly string[] = [
     contact_id TEXT NOT NULL,
     number TEXT NOT NULL
   )`,
+  `CREATE INDEX quick_dials_contact_id ON quick_dials (contact_id)`,
 ];

@@ -6,7 +6,8 @@ export const recycleBinMigration: readonly string[] = [
     group_ids TEXT NOT NULL,
     namesake_ids TEXT NOT NULL,
     restored_contact_id TEXT,
-    deleted_at INTEGER NOT NULL
+    deleted_at INTEGER NOT NULL,
+    expired_at INTEGER
   )`,
   `CREATE INDEX deleted_contacts_state ON deleted_contacts (state)`,
   `CREATE TABLE deleted_contact_photos (

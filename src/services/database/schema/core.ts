@@ -1,4 +1,4 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const settings = sqliteTable('settings', {
   key: text('key').primaryKey(),
@@ -25,8 +25,5 @@ export const groupMembers = sqliteTable(
       .references(() => contactGroups.id, { onDelete: 'cascade' }),
     contactId: text('contact_id').notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.groupId, table.contactId] }),
-    index('group_members_contact_id').on(table.contactId),
-  ],
+  (table) => [primaryKey({ columns: [table.groupId, table.contactId] })],
 );

@@ -1,11 +1,4 @@
-import {
-  index,
-  integer,
-  primaryKey,
-  sqliteTable,
-  text,
-  type SQLiteColumn,
-} from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Contact } from '../../contacts/contact';
 import type { MergeConflict } from '../../duplicates/mergePlan';
@@ -51,20 +44,16 @@ export const merges = sqliteTable('merges', {
 });
 
 /** The contacts that a merge moves to the recycle bin. */
-export const mergeMembers = sqliteTable(
-  'merge_members',
-  {
-    id: integer('id').primaryKey({ autoIncrement: true }),
-    operationId: integer('operation_id')
-      .notNull()
-      .references(() => merges.operationId, { onDelete: 'cascade' }),
-    /** A placeholder id while the contact is in the recycle bin; null once it is deleted forever. */
-    contactId: text('contact_id'),
-    contactName: text('contact_name').notNull(),
-    transferredRows: text('transferred_rows', { mode: 'json' }).$type<TransferredRows>(),
-  },
-  (table) => [index('merge_members_operation_id').on(table.operationId)],
-);
+export const mergeMembers = sqliteTable('merge_members', {
+  id: integer('id').primaryKey({ autoIncrement: true }),
+  operationId: integer('operation_id')
+    .notNull()
+    .references(() => merges.operationId, { onDelete: 'cascade' }),
+  /** A placeholder id while the contact is in the recycle bin; null once it is deleted forever. */
+  contactId: text('contact_id'),
+  contactName: text('contact_name').notNull(),
+  transferredRows: text('transferred_rows', { mode: 'json' }).$type<TransferredRows>(),
+});
 
 export const duplicatesContactIdColumns: SQLiteColumn[] = [
   dismissalMembers.contactId,

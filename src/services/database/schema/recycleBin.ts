@@ -13,6 +13,8 @@ export const deletedContacts = sqliteTable('deleted_contacts', {
   /** The contact that an unfinished restore has created. */
   restoredContactId: text('restored_contact_id'),
   deletedAt: integer('deleted_at').notNull(),
+  /** When the app first found the entry expired. Such an entry is no longer listed. */
+  expiredAt: integer('expired_at'),
 });
 
 /** A separate table, so that listing the recycle bin reads no photo. */

@@ -1,4 +1,4 @@
-import { index, integer, sqliteTable, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type {
   EntryStatus,
@@ -39,24 +39,20 @@ export const operations = sqliteTable('operations', {
   remainingCount: integer('remaining_count'),
 });
 
-export const operationEntries = sqliteTable(
-  'operation_entries',
-  {
-    id: integer('id').primaryKey({ autoIncrement: true }),
-    operationId: integer('operation_id')
-      .notNull()
-      .references(() => operations.id, { onDelete: 'cascade' }),
-    contactId: text('contact_id').notNull(),
-    contactName: text('contact_name').notNull(),
-    status: text('status').$type<EntryStatus>().notNull(),
-    reason: text('reason').$type<NonNullable<OperationEntry['reason']>>(),
-    before: text('nickname_before'),
-    after: text('nickname_after'),
-    stateBefore: text('state_before', { mode: 'json' }).$type<TagState>(),
-    stateAfter: text('state_after', { mode: 'json' }).$type<TagState>(),
-  },
-  (table) => [index('operation_entries_operation_id').on(table.operationId)],
-);
+export const operationEntries = sqliteTable('operation_entries', {
+  id: integer('id').primaryKey({ autoIncrement: true }),
+  operationId: integer('operation_id')
+    .notNull()
+    .references(() => operations.id, { onDelete: 'cascade' }),
+  contactId: text('contact_id').notNull(),
+  contactName: text('contact_name').notNull(),
+  status: text('status').$type<EntryStatus>().notNull(),
+  reason: text('reason').$type<NonNullable<OperationEntry['reason']>>(),
+  before: text('nickname_before'),
+  after: text('nickname_after'),
+  stateBefore: text('state_before', { mode: 'json' }).$type<TagState>(),
+  stateAfter: text('state_after', { mode: 'json' }).$type<TagState>(),
+});
 
 export const taggingContactIdColumns: SQLiteColumn[] = [
   tagStates.contactId,
