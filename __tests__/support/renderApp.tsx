@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createTestEnvironment } from './createTestEnvironment';
 
-/** The tab navigator updates its state from a timer after each switch. */
+/** The tab navigator updates its state from a timer after it mounts or switches. */
 const TAB_TRANSITION_MS = 50;
 
 /** Renders the whole app on a new simulated phone that has `contacts`. */
@@ -15,6 +15,7 @@ export async function renderApp(contacts = []) {
 export async function launchApp(environment) {
   render(<App services={environment.services} />);
   await flushUpdates();
+  await waitInAct(TAB_TRANSITION_MS);
   return environment;
 }
 

@@ -1,9 +1,10 @@
-/** Renders assets/icons and assets/splash from iconDesigns.ts: `npx tsx dev/scripts/renderIcons.ts`. */
+/** Renders assets/icons and assets/splash from iconDesigns.ts. */
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 
 import { APP_ICON_NAMES } from '../../src/services/platform/system';
+import { launchOptions } from '../browserTests/baseConfig';
 import { drawMark, ICON_DESIGNS } from './iconDesigns';
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
@@ -30,9 +31,7 @@ async function renderPng(
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   const transparent = { isTransparent: true };
 
