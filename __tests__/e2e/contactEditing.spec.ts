@@ -233,7 +233,7 @@ test.describe('Recycle Bin', () => {
     await deleteContact(app, 'Zack Taylor');
     await app.openManageEntry('Recycle Bin');
 
-    await app.pressButton('Empty bin');
+    await app.pressButton('Empty');
     await expect(app.getText('Delete 2 contacts forever?')).toBeVisible();
     await app.pressButton('Delete forever');
 

@@ -4,6 +4,7 @@ import { delayAddressBook } from '../../dev/browserTests/addressBookSteps';
 import {
   getGroup,
   mergeGroup,
+  openDuplicates,
   openDuplicatesWith,
   openLatestMerge,
   openReview,
@@ -127,4 +128,22 @@ test('"Undo all" reverts "Merge all"', async ({ app }) => {
 
   await expect(app.getText('Undid 2 of 2 merges')).toBeVisible();
   expect(await readGivenNames(app)).toEqual(['Ann', 'Ann', 'Bob', 'Bob']);
+});
+
+test('the review says that unshown details cannot be restored', async ({ app }) => {
+  await openDuplicates(app);
+
+  await openReview(app, 'Ben Okafor');
+
+  await expect(app.getText(app.t('recycleBin.notRestorable'))).toBeInViewport();
+});
+
+test('the review of a contact that was deleted elsewhere says that it is gone', async ({ app }) => {
+  await openDuplicates(app);
+  await expect(getGroup(app, 'Ben Okafor')).toBeVisible();
+  await app.page.evaluate(() => window.preview.addressBook.state.contacts.delete('benDuplicate'));
+
+  await openReview(app, 'Ben Okafor');
+
+  await expect(app.getText('This contact is gone')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import {
   openReview,
   startMergeAll,
 } from '../../browserTests/duplicatesSteps';
+import type { PreviewPage } from '../../browserTests/PreviewPage';
 import { test } from '../sceneTest';
 
 const CONFLICTING_CONTACTS: Partial<Contact>[] = [
@@ -38,6 +39,11 @@ const CONFLICTING_CONTACTS: Partial<Contact>[] = [
   { phones: [{ label: 'mobile', number: '+86 13800004321' }] },
 ];
 
+function scrollToConflicts(app: PreviewPage): Promise<void> {
+  const footnote = app.t('duplicates.result.conflictsFootnote', { days: RETENTION_DAYS });
+  return app.getText(footnote).scrollIntoViewIfNeeded();
+}
+
 test('list and merge all', async ({ app, capture }) => {
   await openDuplicates(app);
   await expect(getGroup(app, 'Ben Okafor')).toBeVisible();
@@ -62,7 +68,7 @@ test('review', async ({ app, capture }) => {
 
   await openReview(app, '王涛');
   await capture('merge-review');
-  await app.getText(app.t('recycleBin.notRestorable')).scrollIntoViewIfNeeded();
+  await scrollToConflicts(app);
   await capture('merge-review-conflicts');
   await app.pressButton(app.t('duplicates.review.changeKept'));
   await capture('merge-review-kept');
@@ -102,9 +108,7 @@ test('details', async ({ app, capture }) => {
   await app.relaunch();
   await openLatestMerge(app, '王涛');
   await capture('merge-details');
-  await app
-    .getText(app.t('duplicates.result.conflictsFootnote', { days: RETENTION_DAYS }))
-    .scrollIntoViewIfNeeded();
+  await scrollToConflicts(app);
   await capture('merge-details-conflicts');
 
   await app.pressButton(app.t('duplicates.details.undo'));

@@ -32,7 +32,7 @@ export function ContactHeading({ contact, photoUri }: ContactHeadingProps): Reac
           size={104}
         />
       </View>
-      <AppText role="heading" variant="headline" isCentered selectable>
+      <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.4} isCentered selectable>
         {formatFullName(contact) || getContactTitle(contact) || t('common.noName')}
       </AppText>
       {[formatSpelling(contact), work].filter(Boolean).map((line, index) => (

@@ -27,12 +27,13 @@ export function MemberRow({ contact, isKept, ...rowProps }: MemberRowProps): Rea
     <ContactRow
       {...rowProps}
       contact={contact}
+      numberOfLines={2}
       title={title}
       subtitle={firstDetail}
       trailing={isKept && <Badge label={t('duplicates.keep')} />}
     >
       {otherDetails.length > 0 && (
-        <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
+        <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
           {otherDetails.join(DETAIL_SEPARATOR)}
         </AppText>
       )}

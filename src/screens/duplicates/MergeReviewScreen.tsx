@@ -7,7 +7,6 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Section } from '../../components/Section';
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -76,10 +75,11 @@ export function MergeReviewScreen({
     );
   }
 
-  const truncationNotice =
-    contactIds.length > MAX_MEMBER_COUNT
-      ? t('duplicates.review.truncated', { shown: MAX_MEMBER_COUNT, total: contactIds.length })
-      : undefined;
+  const memberNotices = [
+    contactIds.length > MAX_MEMBER_COUNT &&
+      t('duplicates.review.truncated', { shown: MAX_MEMBER_COUNT, total: contactIds.length }),
+    t('recycleBin.notRestorable'),
+  ];
 
   return (
     <Screen
@@ -106,7 +106,7 @@ export function MergeReviewScreen({
               {reviewReason && (
                 <Banner tone="warning" message={t(`duplicates.reason.${reviewReason}`)} />
               )}
-              <MemberPicker draft={draft} footnote={truncationNotice} />
+              <MemberPicker draft={draft} footnote={memberNotices.filter(Boolean).join('\n')} />
               <MergeResult
                 title={t('duplicates.review.result')}
                 before={draft.kept.contact}
@@ -114,7 +114,6 @@ export function MergeReviewScreen({
                 isPhotoAdded={draft.plan.photo !== null}
               />
               <ConflictList conflicts={draft.plan.conflicts} />
-              <Section footnote={t('recycleBin.notRestorable')} />
             </ScrollContent>
           )
         }

@@ -29,7 +29,7 @@ export const recycleBin = {
   deleteForeverMessage:
     'This can’t be undone. Nickname backups and history are deleted too. Calls stay in Recents.',
   deletedForever: { one: '1 contact deleted forever', other: '%{count} contacts deleted forever' },
-  emptyBin: 'Empty bin',
+  emptyBin: 'Empty',
   emptyTitle: 'The Recycle Bin is empty',
   loading: 'Opening the Recycle Bin…',
   loadFailedTitle: 'Can’t open the Recycle Bin',
