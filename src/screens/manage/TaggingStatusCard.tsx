@@ -27,7 +27,7 @@ export function TaggingStatusCard(): ReactElement {
 
   return (
     <Card>
-      <View>
+      <View style={styles.heading}>
         <AppText variant="secondary" color="secondaryText">
           {t('manage.searchTags')}
         </AppText>
@@ -80,5 +80,6 @@ function describeStatus(
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: 2 },
   progress: { gap: 8 },
 });

@@ -44,5 +44,5 @@ export function ExportedFile({ result }: { result: ExportResult }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  warning: { alignSelf: 'stretch', marginTop: 12 },
+  warning: { alignSelf: 'stretch', marginTop: 12, marginHorizontal: -8 },
 });

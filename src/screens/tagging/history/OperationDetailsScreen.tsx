@@ -47,6 +47,7 @@ function OperationDetails({ operation, entries, navigation }: OperationDetailsPr
   );
   const operations = useAppStore('operations', (state) => state.operations);
   const undoneIds = useMemo(() => findUndoneOperationIds(operations), [operations]);
+  const listedEntries = listEntries(entries, ['failed', 'written', 'skipped']);
   const changedCount = entries.filter(isNicknameChanged).length;
   const isUndone = undoneIds.has(operationId);
 
@@ -78,16 +79,14 @@ function OperationDetails({ operation, entries, navigation }: OperationDetailsPr
   return (
     <Screen header={<StackHeader title={getRequestTitle(t, operation.request)} />} footer={footer}>
       <CardList
-        items={listEntries(entries, ['failed', 'written', 'skipped'])}
+        items={listedEntries}
         getKey={(entry) => String(entry.id)}
         renderRow={(entry) => <EntryRow entry={entry} />}
         header={
           <>
             <OperationStatusLine operation={operation} isUndone={isUndone} />
             <ResultCounts counts={operation.counts} />
-            {changedCount > 0 && (
-              <Section title={t('tagging.history.changedCount', { count: changedCount })} />
-            )}
+            {listedEntries.length > 0 && <Section title={t('tagging.history.entries')} />}
           </>
         }
         emptyContent={

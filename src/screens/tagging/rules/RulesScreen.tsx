@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { useConfirm } from '../../../components/ConfirmProvider';
@@ -97,8 +98,14 @@ export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactEle
       <ListRow
         key={ruleSet.id}
         title={getRuleSetName(t, ruleSet)}
-        subtitle={ruleSet.id === selectedRuleSet?.id && t('tagging.rules.selected')}
-        trailing={<Icon name="dots-horizontal" />}
+        trailing={
+          <>
+            {ruleSet.id === selectedRuleSet?.id && (
+              <Badge tone="neutral" label={t('tagging.rules.selected')} />
+            )}
+            <Icon name="dots-horizontal" />
+          </>
+        }
         onPress={() => setOpenRuleSet(ruleSet)}
       >
         <RuleExample components={ruleSet.components} />

@@ -59,7 +59,7 @@ export const tagOperations = {
     interrupted: 'Interrupted',
     before: 'Before',
     after: 'After',
-    changedCount: { one: '1 nickname changed', other: '%{count} nicknames changed' },
+    entries: 'Contacts',
     nothingToUndo: 'There is nothing to undo.',
     undoOf: 'Undo: %{operation}',
     undoTitle: {

@@ -27,7 +27,7 @@ export const tagRules = {
     copy: 'Make a copy',
     copyName: '%{name} copy',
     edit: 'Edit or rename',
-    selected: 'Selected in Batch Write',
+    selected: 'In use',
     use: 'Use in Batch Write',
     moveUp: 'Move up',
     moveDown: 'Move down',

@@ -5,7 +5,7 @@ export const nicknameBackups = {
     current: '现在',
     edited: '备份后改过',
     conflicts: { other: '有 %{count} 个昵称在备份后改过。' },
-    conflictHint: '保留修改时只会移除标签；完全恢复则会覆盖后来的修改。',
+    conflictHint: '保留修改只会移除标签；完全恢复会覆盖修改。',
     emptyTitle: '还没有备份',
     emptyMessage: '每个昵称在第一次改动前都会自动备份。如果重装过九键拨号，可以导入备份文件。',
     noResultsMessage: '备份中没有找到匹配的联系人。',
@@ -18,8 +18,7 @@ export const nicknameBackups = {
   },
   backupFile: {
     title: '备份文件',
-    message:
-      '卸载九键拨号会删除备份，但标签仍在。有了备份文件，重装后也能恢复。文件里含有姓名和部分电话号码。',
+    message: '卸载会删除备份，但标签仍在。导出备份文件，重装后也能恢复。文件含有姓名和部分号码。',
     export: '导出备份文件',
     import: '导入备份文件',
     importedTitle: { other: '已导入 %{count} 个备份' },

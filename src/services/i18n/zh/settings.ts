@@ -42,7 +42,7 @@ export const settings = {
   privacy: '隐私',
   privacyStatement:
     '九键拨号从不联网，没有账号和广告，也不收集数据。联系人、通话记录和名片照片都在本机处理，只有你亲自分享的文件才会离开手机。',
-  privacySync: '标签写在昵称中，因此会随通讯录同步到你的账户。',
+  privacySync: '标签写在昵称里，会随通讯录一起同步。',
   credits: '数据来源与致谢',
   creditUses: {
     regions: '号码格式与归属地',

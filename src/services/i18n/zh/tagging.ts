@@ -12,7 +12,7 @@ export const tagging = {
   notice: {
     title: '写入标签之前',
     nicknameTitle: '标签写在昵称里',
-    nicknameMessage: '你原有的昵称会保留并备份，每次改动都可以撤销。',
+    nicknameMessage: '原昵称会保留并备份，改动都能撤销。',
     displayTitle: 'iPhone 可能会显示昵称',
     displayMessage: '要继续显示姓名，请关闭“设置 → App → 通讯录 → 短名称 → 首选昵称”。',
     syncTitle: '昵称会同步',
@@ -22,7 +22,7 @@ export const tagging = {
     mode: '模式',
     pendingCount: { other: '%{count} 位待写入' },
     ruleSet: '规则',
-    noRuleSetMessage: '新建一条规则，自己决定写入哪些标签、按什么顺序。',
+    noRuleSetMessage: '新建规则，自己决定标签的种类和顺序。',
     upToDateTitle: '没有要添加的标签',
     upToDateMessage: '这个模式不会改动任何昵称。',
     emptyTitle: '没有可写入的联系人',
