@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import type { PreviewPage } from './PreviewPage';
 
@@ -40,15 +40,11 @@ export async function openTagSettings(app: PreviewPage, contactName: string): Pr
 
 export async function createRuleSet(app: PreviewPage, name: string): Promise<void> {
   await app.pressButton(app.t('tagging.rules.create'));
-  await getRuleNameField(app).fill(name);
+  await app.page.getByRole('textbox', { name: app.t('tagging.ruleEditor.name') }).fill(name);
   await app.pressButton(
     app.t('tagging.ruleEditor.add', { name: app.t('tagging.components.digits') }),
   );
   await app.pressButton(app.t('common.save'));
-}
-
-export function getRuleNameField(app: PreviewPage): Locator {
-  return app.page.getByRole('textbox', { name: app.t('tagging.ruleEditor.name') });
 }
 
 export async function importBackupFile(app: PreviewPage, buffer: Buffer): Promise<void> {

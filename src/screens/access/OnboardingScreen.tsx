@@ -26,7 +26,7 @@ export function OnboardingScreen(): ReactElement {
     <Screen
       footer={
         <>
-          <AppText variant="secondary" color="secondaryText" isCentered>
+          <AppText variant="secondary" color="secondaryText" isCentered maxFontSizeMultiplier={1.3}>
             {t('access.welcomeMessage')}
           </AppText>
           <Button label={t('common.continue')} onPress={() => runAction(requestPermission)} />

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
@@ -40,10 +40,15 @@ export function BatchWriteScreen({ navigation }: StackScreenProps<'BatchWrite'>)
     runAfterNotice(() => runOperation(({ startOperation }) => startOperation(batchRequest)));
   }
 
-  const pendingBadge = (
-    <View style={styles.badge}>
-      <Badge label={t('tagging.batch.pendingCount', { count: pendingCount })} />
-    </View>
+  const pendingLabel = (
+    <AppText
+      variant="label"
+      color="secondaryText"
+      maxFontSizeMultiplier={1.3}
+      style={styles.pendingLabel}
+    >
+      {t('tagging.batch.pendingCount', { count: pendingCount })}
+    </AppText>
   );
   const footer = request ? (
     <>
@@ -75,7 +80,7 @@ export function BatchWriteScreen({ navigation }: StackScreenProps<'BatchWrite'>)
 
   return (
     <Screen
-      header={<StackHeader title={t('manage.batchWrite')} actions={hasContacts && pendingBadge} />}
+      header={<StackHeader title={t('manage.batchWrite')} actions={hasContacts && pendingLabel} />}
       footer={hasContacts && footer}
     >
       <ContactsGate>
@@ -108,5 +113,5 @@ export function BatchWriteScreen({ navigation }: StackScreenProps<'BatchWrite'>)
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '45%', marginRight: 10 },
+  pendingLabel: { marginRight: 10 },
 });

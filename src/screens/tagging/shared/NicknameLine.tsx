@@ -35,6 +35,6 @@ export function NicknameLine({ label, nickname }: NicknameLineProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 8 },
-  value: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  value: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 export const access = {
-  welcomeTitle: 'Find anyone in two taps',
-  welcomeMessage: 'Next, allow access to your contacts.',
+  welcomeTitle: 'Find anyone in\u00A0two\u00A0taps',
+  welcomeMessage: 'Search and tags need contacts access.',
   searchTitle: 'Search from the keypad',
   searchMessage: 'Type initials, a full name, pinyin or any part of a number.',
   tagTitle: 'Tag your address book',

@@ -3,7 +3,7 @@ export const nicknameBackups = {
     searchPlaceholder: 'Search backups',
     original: 'Original',
     current: 'Now',
-    edited: 'Edited since backup',
+    edited: 'Edited later',
     conflicts: {
       one: '1 nickname was edited after its backup.',
       other: '%{count} nicknames were edited after their backup.',

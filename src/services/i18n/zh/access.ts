@@ -1,6 +1,6 @@
 export const access = {
   welcomeTitle: '按两下，就找到人',
-  welcomeMessage: '下一步，请允许九键拨号访问通讯录。',
+  welcomeMessage: '搜索联系人和写入标签需要通讯录权限。',
   searchTitle: '用拨号盘搜姓名',
   searchMessage: '首字母、全拼、英文名或部分号码都可以。',
   tagTitle: '写入搜索标签，随时撤销',

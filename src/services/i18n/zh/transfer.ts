@@ -51,7 +51,7 @@ export const transfer = {
     importContacts: { other: '导入 %{count} 位联系人' },
     updateContacts: { other: '更新 %{count} 位联系人' },
     sameName: '同名',
-    footnote: '聊天账号、纪念日、第二家公司等没有对应栏目的信息不会导入。',
+    footnote: '聊天账号、纪念日、第二家公司等信息不会导入。',
   },
   notices: {
     lostNotes: {
@@ -60,7 +60,7 @@ export const transfer = {
     limitedAccess: '九键拨号只能看到部分联系人，可能会重复添加已有的联系人。',
     namesakes: {
       other:
-        '%{count} 位联系人与现有联系人同名，但资料不同。他们会单独添加，之后可在“重复联系人”中合并。',
+        '%{count} 位联系人与现有联系人同名，但资料不同，会单独添加，之后可在“重复联系人”中合并。',
     },
     supplements: { other: '%{count} 位已有的联系人会从文件中补上缺少的头像或分组。' },
     unreadableBirthdays: { other: '%{count} 个生日的日期无法准确识别，不会导入。' },
@@ -77,7 +77,7 @@ export const transfer = {
   problems: {
     unterminated: {
       title: '已跳过：名片不完整',
-      fix: '名片内容中途断开，资料可能有缺失。请重新导出或下载文件。',
+      fix: '资料可能有缺失，请重新导出或下载文件。',
     },
     missingBegin: {
       title: '已跳过：名片缺少开头',
@@ -117,7 +117,7 @@ export const transfer = {
     includeTags: '包含搜索标签',
     tagsIncluded: '昵称按原样导出。',
     tagsOmitted: '文件只保留你自己写的昵称。',
-    lostNotes: '当前版本无法读取备注，导出的文件不包含备注。',
+    lostNotes: '当前版本无法读取备注，备注不会导出。',
     footnote: '文件包含九键拨号中显示的资料，且没有加密，请只分享给你信任的人。',
     start: { other: '导出 %{count} 位联系人' },
     cancelled: '已取消导出，没有生成文件。',
