@@ -103,6 +103,18 @@ describe('with a full database', () => {
   });
 });
 
+test('a restore that lost the permission completes when the permission returns', async () => {
+  const { ids } = await stores.recycleBin.getState().deleteContacts(['zack']);
+  injectFaultAfter('addContact', 'lostPermission');
+  await expect(stores.recycleBin.getState().restoreEntries(ids)).rejects.toThrow();
+
+  environment.clearFault();
+  await stores.contacts.getState().reloadContacts();
+  await waitUntilIdle(stores);
+
+  expect(stores.recycleBin.getState().deletedCount).toBe(0);
+});
+
 describe('with a contact id that a sync has just given to another person', () => {
   test('a restore leaves that person alone', async () => {
     await stores.operations.getState().startOperation(CLEAR_ALL);

@@ -59,6 +59,16 @@ test('rows stay unchanged when two contacts match the fingerprint', () => {
   expect(readMemberIds()).toEqual(['1']);
 });
 
+test('rows follow a contact whose duplicate was deleted earlier', () => {
+  relinkContacts(database, [zack, { ...zack, id: '3' }]);
+  insertGroupMembers(database, insertGroup(database, 'Clients'), ['3']);
+  relinkContacts(database, [zack]);
+
+  relinkContacts(database, [{ ...zack, id: '7' }]);
+
+  expect(readMemberIds()).toEqual(['7']);
+});
+
 test('rows do not move to a namesake with another number', () => {
   relinkContacts(database, [createPerson('Zack Taylor', '206 555 0117', { id: '7' })]);
 

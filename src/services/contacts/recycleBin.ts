@@ -9,7 +9,7 @@ import {
   updateDeletedContact,
   type DeletedContact,
 } from '../database/recycleBinRepository';
-import { AddressBookError, type AddressBook } from '../platform/addressBook';
+import { AddressBookError, isContactError, type AddressBook } from '../platform/addressBook';
 import { readLinkedContact, readNamesakeIds } from './contactLinks';
 import { isPatchEmpty } from './contactPatch';
 import { moveRowsFromPlaceholder, moveRowsToPlaceholder } from './deletedContactLinks';
@@ -101,7 +101,7 @@ export async function reconcileRecycleBin(dependencies: RecycleBinDependencies):
     try {
       await reconcileEntry(dependencies, entry);
     } catch (error) {
-      if (!(error instanceof AddressBookError)) throw error;
+      if (!isContactError(error)) throw error;
     }
   }
 }

@@ -1,6 +1,8 @@
 import {
   deleteUnreferencedFingerprints,
+  markContactsMissing,
   readFingerprints,
+  readMissingContactIds,
   reassignContactIds,
   saveFingerprints,
 } from '../database/contactLinkRepository';
@@ -25,18 +27,23 @@ type Fingerprints = ReadonlyMap<string, Fingerprint>;
 export function relinkContacts(database: Database, contacts: readonly ContactSummary[]): void {
   const current = new Map(contacts.map((contact) => [contact.id, createFingerprint(contact)]));
   const stored = readFingerprints(database);
-  const newIdByOldId = findReassignments(stored, current);
+  const earlierMissingIds = readMissingContactIds(database);
+  const newIdByOldId = findReassignments(stored, current, earlierMissingIds);
   const changed = filterFingerprints(current, (id, fingerprint) => {
     const previous = stored.get(id);
-    return !previous || newIdByOldId.has(id) || !areFingerprintsEqual(previous, fingerprint);
+    if (!previous || newIdByOldId.has(id) || earlierMissingIds.has(id)) return true;
+    return !areFingerprintsEqual(previous, fingerprint);
   });
-
-  const missingIds = [...stored.keys()].filter((id) => !current.has(id));
+  const missingIds = [...stored.keys()]
+    .map((id) => newIdByOldId.get(id) ?? id)
+    .filter((id) => !current.has(id));
+  const newlyMissingIds = missingIds.filter((id) => !earlierMissingIds.has(id));
 
   try {
     database.transaction((transaction) => {
       reassignContactIds(transaction, newIdByOldId);
       saveFingerprints(transaction, changed);
+      markContactsMissing(transaction, newlyMissingIds);
       deleteUnreferencedFingerprints(transaction, missingIds);
     });
   } catch (error) {
@@ -45,7 +52,11 @@ export function relinkContacts(database: Database, contacts: readonly ContactSum
   }
 }
 
-function findReassignments(stored: Fingerprints, current: Fingerprints): Map<string, string> {
+function findReassignments(
+  stored: Fingerprints,
+  current: Fingerprints,
+  earlierMissingIds: ReadonlySet<string>,
+): Map<string, string> {
   function matchesUnderSameId(id: string, isMatch: typeof isStrongMatch): boolean {
     const previous = stored.get(id);
     const present = current.get(id);
@@ -55,7 +66,13 @@ function findReassignments(stored: Fingerprints, current: Fingerprints): Map<str
   const isUnconfirmed = (id: string): boolean => !matchesUnderSameId(id, isStrongMatch);
   const unconfirmed = filterFingerprints(stored, isUnconfirmed);
   if (unconfirmed.size === 0) return new Map();
-  const matches = matchFingerprints(unconfirmed, filterFingerprints(current, isUnconfirmed));
+  const candidates = filterFingerprints(current, isUnconfirmed);
+  // A duplicate that was deleted earlier must not make the remaining contact's match ambiguous.
+  const recentlySeen = filterFingerprints(unconfirmed, (id) => !earlierMissingIds.has(id));
+  const matches = new Map([
+    ...matchFingerprints(unconfirmed, candidates),
+    ...matchFingerprints(recentlySeen, candidates),
+  ]);
 
   // An edited contact keeps its own rows, even when the edit makes it resemble a missing contact.
   const isEditedContact = (id: string): boolean =>

@@ -48,6 +48,19 @@ export function saveFingerprints(
     SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(${JSON.stringify(rows)})`);
 }
 
+export function readMissingContactIds(database: Database): Set<string> {
+  const { contactId, isMissing } = contactFingerprints;
+  const rows = database.select({ contactId }).from(contactFingerprints).where(eq(isMissing, true));
+  return new Set(rows.all().map((row) => row.contactId));
+}
+
+/** `saveFingerprints` removes the mark. */
+export function markContactsMissing(database: Database, contactIds: readonly string[]): void {
+  if (contactIds.length === 0) return;
+  const isListed = isInList(contactFingerprints.contactId, contactIds);
+  database.update(contactFingerprints).set({ isMissing: true }).where(isListed).run();
+}
+
 export function deleteFingerprint(database: Database, contactId: string): void {
   database.delete(contactFingerprints).where(eq(contactFingerprints.contactId, contactId)).run();
 }

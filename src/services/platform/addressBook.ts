@@ -2,7 +2,9 @@ import type { Contact, ContactPatch, ContactSummary } from '../contacts/contact'
 
 export type ContactsPermission = 'undetermined' | 'granted' | 'limited' | 'denied';
 
-export type AddressBookErrorCode = 'permissionDenied' | 'notFound' | 'readFailed' | 'writeRefused';
+export type ContactErrorCode = 'notFound' | 'readFailed' | 'writeRefused';
+
+export type AddressBookErrorCode = ContactErrorCode | 'permissionDenied';
 
 export class AddressBookError extends Error {
   readonly code: AddressBookErrorCode;
@@ -16,6 +18,13 @@ export class AddressBookError extends Error {
 
 export function hasErrorCode(error: unknown, code: AddressBookErrorCode): boolean {
   return error instanceof AddressBookError && error.code === code;
+}
+
+/** Whether `error` is limited to one contact, so that work on the others can still succeed. */
+export function isContactError(
+  error: unknown,
+): error is AddressBookError & { code: ContactErrorCode } {
+  return error instanceof AddressBookError && error.code !== 'permissionDenied';
 }
 
 /**

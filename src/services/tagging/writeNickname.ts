@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import { createNicknameJournal, type NicknameJournal } from '../database/nicknameJournal';
 import { readIntendedEntries } from '../database/operationRepository';
-import { AddressBookError, type AddressBook } from '../platform/addressBook';
+import { isContactError, type AddressBook, type ContactErrorCode } from '../platform/addressBook';
 import type { NicknamePlanner } from './nicknamePlan';
 import { compareWords, splitWords } from './nicknameText';
 import type { FailureReason, OperationEntry } from './operation';
@@ -15,8 +15,6 @@ export interface NicknameWriter {
   journal: NicknameJournal;
   addressBook: AddressBook;
 }
-
-type ContactErrorCode = 'notFound' | 'readFailed' | 'writeRefused';
 
 type ReadResult = { nickname: string | null } | { errorCode: ContactErrorCode };
 
@@ -164,6 +162,6 @@ async function tryReadNickname(addressBook: AddressBook, contactId: string): Pro
 
 /** Rethrows an `error` that is not limited to one contact. */
 function getContactErrorCode(error: unknown): ContactErrorCode {
-  if (error instanceof AddressBookError && error.code !== 'permissionDenied') return error.code;
+  if (isContactError(error)) return error.code;
   throw error;
 }

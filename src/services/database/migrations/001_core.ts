@@ -6,7 +6,8 @@ export const coreMigration: readonly string[] = [
   `CREATE TABLE contact_fingerprints (
     contact_id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
-    numbers TEXT NOT NULL
+    numbers TEXT NOT NULL,
+    is_missing INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE INDEX contact_fingerprints_name ON contact_fingerprints (name)`,
   `CREATE TABLE contact_groups (

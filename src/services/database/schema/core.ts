@@ -10,6 +10,8 @@ export const contactFingerprints = sqliteTable('contact_fingerprints', {
   contactId: text('contact_id').primaryKey(),
   name: text('name').notNull(),
   numbers: text('numbers', { mode: 'json' }).$type<string[]>().notNull(),
+  /** True when the last address book load had no contact for this row. */
+  isMissing: integer('is_missing', { mode: 'boolean' }).notNull().default(false),
 });
 
 export const contactGroups = sqliteTable('contact_groups', {
