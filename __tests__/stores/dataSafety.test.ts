@@ -1,4 +1,5 @@
 import { insertOperation } from '../../src/services/database/operationRepository';
+import { findUndoneOperationIds } from '../../src/services/tagging/operation';
 import { createFaultyEnvironment } from '../support/createFaultyEnvironment';
 import { createPerson } from '../support/createPerson';
 import { CLEAR_ALL, createSingleRequest, LETTERS, RESTORE } from '../support/createTaggingFixture';
@@ -81,6 +82,17 @@ describe('after a kill', () => {
   });
 });
 
+test('a merge whose undo was killed is not listed as undone', async () => {
+  const copyId = await addressBook.addContact({ ...ZACK, nickname: 'Captain' });
+  const { mergeSelection, undoMerge } = stores.merges.getState();
+  const operationId = await mergeSelection({ keptId: 'zack', otherIds: [copyId] });
+  injectFaultAfter('setNickname', 'kill');
+
+  await relaunchAfter(undoMerge(operationId));
+
+  expect(findUndoneOperationIds(stores.operations.getState().operations)).toEqual(new Set());
+});
+
 describe('with a full database', () => {
   test('a deleted contact reaches the recycle bin without a relaunch', async () => {
     injectFaultAfter('deleteContact', 'fullDatabase');
@@ -125,12 +137,29 @@ describe('with a contact id that a sync has just given to another person', () =>
     expect(await addressBook.readNickname('zack')).toBeNull();
   });
 
+  test("a batch does not back up that person's nickname for the previous owner", async () => {
+    giveZacksIdToAnna();
+
+    await stores.operations.getState().startOperation(LETTERS);
+
+    expect(stores.tagging.getState().backups.size).toBe(0);
+  });
+
   test('a delete leaves that person alone', async () => {
     giveZacksIdToAnna();
 
     const deletion = stores.recycleBin.getState().deleteContacts(['zack']);
 
     await expect(deletion).rejects.toMatchObject({ code: 'notFound' });
+  });
+
+  test('a merge leaves that person alone', async () => {
+    const copyId = await addressBook.addContact(ZACK);
+    giveZacksIdToAnna();
+
+    const merge = stores.merges.getState().mergeSelection({ keptId: 'zack', otherIds: [copyId] });
+
+    await expect(merge).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('refreshing one contact does not give that person the rows', async () => {

@@ -20,6 +20,12 @@ export function getPlaceholderContactId(deletedContactId: number): string {
   return `${PLACEHOLDER_ID_PREFIX}${deletedContactId}`;
 }
 
+/** The inverse of `getPlaceholderContactId`. Returns null for any other id. */
+export function parsePlaceholderContactId(contactId: string): number | null {
+  if (!contactId.startsWith(PLACEHOLDER_ID_PREFIX)) return null;
+  return Number(contactId.slice(PLACEHOLDER_ID_PREFIX.length));
+}
+
 /** Moves the rows of a deleted contact to its placeholder id. Call this inside a transaction. */
 export function moveRowsToPlaceholder(database: Database, entry: DeletedContact): void {
   const { snapshot } = entry;

@@ -1,4 +1,4 @@
-import { AddressBookError } from '../platform/addressBook';
+import { isContactError } from '../platform/addressBook';
 import type { JobControl } from '../scheduling/jobControl';
 import { getContactIds, type DuplicateGroup } from './duplicateGroup';
 import { mergeContacts } from './mergeContacts';
@@ -70,9 +70,4 @@ export async function undoMerges(
     await control.reportProgress(index + 1, operationIds.length);
   }
   return undoneCount;
-}
-
-/** Whether `error` is limited to one contact, so that the other groups can still succeed. */
-function isContactError(error: unknown): boolean {
-  return error instanceof AddressBookError && error.code !== 'permissionDenied';
 }

@@ -1,4 +1,5 @@
 import type { Contact } from '../contacts/contact';
+import { writeLinkedContact } from '../contacts/contactLinks';
 import { createContactPatch, isPatchEmpty } from '../contacts/contactPatch';
 import { moveToRecycleBin } from '../contacts/recycleBin';
 import { readExistingContact, writePhoto } from '../contacts/verifiedWrites';
@@ -19,7 +20,6 @@ import type { MergePlan, MergeSource } from './mergePlan';
 import { readMergeSource, readMergeSources, type MergeDependencies } from './mergeSource';
 import { getPhotoChecksum } from './photoChecksum';
 import { planMerge } from './planMerge';
-import { writeKeptContact } from './writeKeptContact';
 
 export interface MergeSelection {
   keptId: string;
@@ -105,7 +105,7 @@ async function applyPlan(
   plan: MergePlan,
 ): Promise<void> {
   const { database, addressBook, defaultRegion } = dependencies;
-  await writeKeptContact(dependencies, current, plan.contact);
+  await writeLinkedContact(dependencies, current, plan.contact);
   if (plan.photo) await writePhoto(addressBook, current.id, plan.photo);
   if (plan.contact.nickname !== current.nickname) {
     await editNicknameInOperation(dependencies, operationId, current.id, plan.contact.nickname);

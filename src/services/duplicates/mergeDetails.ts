@@ -1,4 +1,4 @@
-import { getPlaceholderContactId } from '../contacts/deletedContactLinks';
+import { parsePlaceholderContactId } from '../contacts/deletedContactLinks';
 import {
   readMerge,
   readMergeMembers,
@@ -6,7 +6,7 @@ import {
   type MergeMember,
 } from '../database/mergeRepository';
 import { readOperation } from '../database/operationRepository';
-import type { AddressBook } from '../platform/addressBook';
+import { readDeletedContact } from '../database/recycleBinRepository';
 import type { MergeDependencies } from './mergeSource';
 
 /** Where a merged contact is now. `missing` covers deleted forever, deleted elsewhere and hidden. */
@@ -24,27 +24,29 @@ export interface MergeDetails extends Merge {
 
 /** Resolves to null once the kept contact has been deleted forever. */
 export async function readMergeDetails(
-  { database, addressBook }: MergeDependencies,
+  dependencies: MergeDependencies,
   operationId: number,
 ): Promise<MergeDetails | null> {
+  const { database } = dependencies;
   const merge = readMerge(database, operationId);
   if (!merge) return null;
 
   const members: LocatedMember[] = [];
   for (const member of readMergeMembers(database, operationId)) {
-    members.push({ ...member, location: await locateContact(addressBook, member.contactId) });
+    members.push({ ...member, location: await locateContact(dependencies, member.contactId) });
   }
   return { ...merge, startedAt: readOperation(database, operationId).startedAt, members };
 }
 
 async function locateContact(
-  addressBook: AddressBook,
+  { database, addressBook }: MergeDependencies,
   contactId: string | null,
 ): Promise<MemberLocation> {
   if (contactId === null) return { kind: 'missing' };
-  const deletedContactId = Number(/\d+$/.exec(contactId)?.[0]);
-  if (contactId === getPlaceholderContactId(deletedContactId)) {
-    return { kind: 'recycleBin', deletedContactId };
+  const deletedContactId = parsePlaceholderContactId(contactId);
+  if (deletedContactId !== null) {
+    const isListed = readDeletedContact(database, deletedContactId)?.expiredAt === null;
+    return isListed ? { kind: 'recycleBin', deletedContactId } : { kind: 'missing' };
   }
   return { kind: (await addressBook.readContact(contactId)) ? 'addressBook' : 'missing' };
 }

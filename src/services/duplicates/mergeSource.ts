@@ -1,4 +1,4 @@
-import { readExistingContact } from '../contacts/verifiedWrites';
+import { readLinkedContact } from '../contacts/contactLinks';
 import type { Database } from '../database/database';
 import { readTagState } from '../database/tagStateRepository';
 import type { AddressBook } from '../platform/addressBook';
@@ -11,12 +11,12 @@ export interface MergeDependencies {
   defaultRegion: string;
 }
 
-/** Rejects with the code `notFound` when the contact no longer exists. */
+/** Rejects with the code `notFound` when the contact no longer has this id. */
 export async function readMergeSource(
   { database, addressBook }: MergeDependencies,
   contactId: string,
 ): Promise<MergeSource> {
-  const contact = await readExistingContact(addressBook, contactId);
+  const contact = await readLinkedContact({ database, addressBook }, contactId);
   const appliedTags = readTagState(database, contactId)?.appliedTags ?? [];
   return {
     contact,

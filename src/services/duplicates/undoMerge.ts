@@ -1,4 +1,4 @@
-import type { Contact } from '../contacts/contact';
+import { belongsToAnotherPerson, writeLinkedContact } from '../contacts/contactLinks';
 import { reconcileRecycleBin, restoreDeletedContact } from '../contacts/recycleBin';
 import { writePhoto } from '../contacts/verifiedWrites';
 import {
@@ -9,13 +9,12 @@ import {
 } from '../database/mergeRepository';
 import { finishOperation, insertOperation } from '../database/operationRepository';
 import { AddressBookError } from '../platform/addressBook';
-import { editNicknameInOperation } from '../tagging/editNickname';
+import { editNickname } from '../tagging/editNickname';
 import { reconcileIntendedEntries } from '../tagging/writeNickname';
 import { canUndoMerge, readMergeDetails } from './mergeDetails';
 import type { MergeDependencies } from './mergeSource';
 import { getPhotoChecksum } from './photoChecksum';
 import { planUndo } from './planUndo';
-import { writeKeptContact } from './writeKeptContact';
 
 /**
  * Restores the merged contacts, and only then takes their values off the kept contact. Edits made
@@ -44,38 +43,27 @@ export async function undoMerge(
   for (const member of members) returnMemberRows(database, merge.keptContactId, member);
   // Android can link a restored contact to the kept one. A revert would then delete both copies.
   const isLinked = members.some((member) => member.contactId === merge.keptContactId);
-  const revertedContact = isLinked ? null : await revertKeptContact(dependencies, merge);
+  if (!isLinked) await revertKeptContact(dependencies, merge);
 
-  const undoOperationId = insertOperation(database, { kind: 'undo', operationId });
-  try {
-    if (revertedContact) {
-      const { id, nickname } = revertedContact;
-      await editNicknameInOperation(dependencies, undoOperationId, id, nickname);
-    }
-    database.transaction((transaction) => {
-      updateMerge(transaction, operationId, { status: 'undone' });
-      finishOperation(transaction, operationId);
-    });
-  } finally {
-    await reconcileIntendedEntries(dependencies);
-    finishOperation(database, undoOperationId);
-  }
+  // Operation History shows the merge as undone as soon as a finished undo refers to it.
+  database.transaction((transaction) => {
+    updateMerge(transaction, operationId, { status: 'undone' });
+    finishOperation(transaction, operationId);
+    finishOperation(transaction, insertOperation(transaction, { kind: 'undo', operationId }));
+  });
 }
 
-/** Reverts all but the nickname. Resolves to the target, or to null when the contact is gone. */
-async function revertKeptContact(
-  dependencies: MergeDependencies,
-  merge: Merge,
-): Promise<Contact | null> {
-  const { addressBook, defaultRegion } = dependencies;
+/** Does nothing when the kept contact is gone. */
+async function revertKeptContact(dependencies: MergeDependencies, merge: Merge): Promise<void> {
+  const { database, addressBook, defaultRegion } = dependencies;
   const current = await addressBook.readContact(merge.keptContactId);
-  if (!current) return null;
+  if (!current || belongsToAnotherPerson(database, current.id, current)) return;
 
   const target = planUndo(merge, current, defaultRegion);
-  await writeKeptContact(dependencies, current, target);
+  await writeLinkedContact(dependencies, current, target);
   const photo = merge.photoChecksum === null ? null : await addressBook.readPhoto(current.id);
   if (photo && getPhotoChecksum(photo) === merge.photoChecksum) {
     await writePhoto(addressBook, current.id, null);
   }
-  return target;
+  await editNickname(dependencies, current.id, target.nickname);
 }

@@ -23,6 +23,3 @@ export interface SkipPlan {
 }
 
 export type NicknamePlan = WritePlan | SkipPlan;
-
-/** Planners are pure, so a preview and the write that follows it use the same function. */
-export type NicknamePlanner = (current: NicknameRecord) => NicknamePlan;

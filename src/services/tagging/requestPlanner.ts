@@ -10,9 +10,10 @@ import { planRestore } from './planRestore';
 import { planBatchTags, planSelectedTags } from './planTags';
 import { planUndo } from './planUndo';
 
+/** Planners are pure, so a preview and the write that follows it use the same function. */
 export type RequestPlanner = (target: NamedContact, current: NicknameRecord) => NicknamePlan;
 
-const NOT_FOUND_PLAN: SkipPlan = { action: 'skip', reason: 'notFound' };
+export const NOT_FOUND_PLAN: SkipPlan = { action: 'skip', reason: 'notFound' };
 
 /** Reads what `request` needs from the database once, and returns the planner for its contacts. */
 export function createRequestPlanner(database: Database, request: NicknameRequest): RequestPlanner {

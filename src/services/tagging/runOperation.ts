@@ -3,8 +3,9 @@ import { finishOperation, readEntries, readOperation } from '../database/operati
 import type { AddressBook } from '../platform/addressBook';
 import type { JobControl } from '../scheduling/jobControl';
 import type { NamedContact } from './namedContact';
+import type { NicknamePlan, NicknameRecord } from './nicknamePlan';
 import type { Operation } from './operation';
-import { createRequestPlanner } from './requestPlanner';
+import { createRequestPlanner, NOT_FOUND_PLAN } from './requestPlanner';
 import {
   createNicknameWriter,
   reconcileIntendedEntries,
@@ -36,15 +37,18 @@ export async function runOperation(
   let completedCount = entries.length - queuedEntries.length;
   await control.reportProgress(completedCount, entries.length);
 
+  async function planContact(target: NamedContact, current: NicknameRecord): Promise<NicknamePlan> {
+    // A batch removes no text of the user's, so an unchanged nickname saves it the read of the contact.
+    const needsCheck = request.kind !== 'batch' || current.nickname !== target.contact.nickname;
+    if (needsCheck && (await isIdReused(addressBook, target))) return NOT_FOUND_PLAN;
+    return planRequest(target, current);
+  }
+
   for (const entry of queuedEntries) {
     if (control.isCancelled()) break;
     const target = contactsById.get(entry.contactId);
-    // A batch only adds tags, so it omits the read that protects another person's text.
-    if (target && (request.kind === 'batch' || !(await isIdReused(addressBook, target)))) {
-      await writeNickname(writer, entry, (current) => planRequest(target, current));
-    } else {
-      skipMissingContact(writer, entry);
-    }
+    if (target) await writeNickname(writer, entry, (current) => planContact(target, current));
+    else skipMissingContact(writer, entry);
     completedCount += 1;
     await control.reportProgress(completedCount, entries.length);
   }
@@ -55,7 +59,7 @@ export async function runOperation(
 
 /** Whether a sync gave the contact id to another person after `contact` was loaded. */
 async function isIdReused(addressBook: AddressBook, { contact }: NamedContact): Promise<boolean> {
-  // `writeNickname` reads the contact too, and reports why that fails.
+  // A failed read is no evidence of reuse, and the write that follows reports its own failure.
   const current = await addressBook.readContact(contact.id).catch(() => null);
   return current !== null && !isSamePerson(contact, current);
 }

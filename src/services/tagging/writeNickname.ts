@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { createNicknameJournal, type NicknameJournal } from '../database/nicknameJournal';
 import { readIntendedEntries } from '../database/operationRepository';
 import { isContactError, type AddressBook, type ContactErrorCode } from '../platform/addressBook';
-import type { NicknamePlanner } from './nicknamePlan';
+import type { NicknamePlan, NicknameRecord } from './nicknamePlan';
 import { compareWords, splitWords } from './nicknameText';
 import type { FailureReason, OperationEntry } from './operation';
 
@@ -36,7 +36,7 @@ export function createNicknameWriter(dependencies: TaggingDependencies): Nicknam
 export async function writeNickname(
   { journal, addressBook }: NicknameWriter,
   queuedEntry: OperationEntry,
-  planNickname: NicknamePlanner,
+  planNickname: (current: NicknameRecord) => NicknamePlan | Promise<NicknamePlan>,
 ): Promise<OperationEntry> {
   function commitResult(result: OperationEntry): OperationEntry {
     journal.commitResult(result);
@@ -55,7 +55,7 @@ export async function writeNickname(
 
   const { nickname } = current;
   const unchanged = { ...entry, before: nickname, after: nickname };
-  const plan = planNickname({ nickname, state });
+  const plan = await planNickname({ nickname, state });
   if (plan.action === 'skip') {
     const stateAfter = plan.state ?? state;
     return commitResult({ ...unchanged, status: 'skipped', reason: plan.reason, stateAfter });

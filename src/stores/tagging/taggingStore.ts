@@ -50,7 +50,7 @@ export function createTaggingStore(dependencies: StoreDependencies): TaggingStor
       previewRequest: (request) =>
         previewRequest(database, request, contacts.getState().index.entries, get().tagStates),
 
-      exportBackups: () => services.fileTransfer.shareFile(createBackupFile(database)),
+      exportBackups: async () => services.fileTransfer.shareFile(createBackupFile(database)),
 
       async importBackups() {
         const file = await services.fileTransfer.pickFile();

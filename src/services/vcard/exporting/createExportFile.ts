@@ -3,7 +3,7 @@ import { format } from 'date-fns';
 import { readExistingContact } from '../../contacts/verifiedWrites';
 import { readAppliedTags } from '../../database/tagStateRepository';
 import { getDisplayName } from '../../names/displayName';
-import { AddressBookError } from '../../platform/addressBook';
+import { isContactError } from '../../platform/addressBook';
 import type { OutgoingFile } from '../../platform/fileTransfer';
 import type { JobControl } from '../../scheduling/jobControl';
 import { getUserNickname } from '../../tagging/userNickname';
@@ -48,7 +48,7 @@ export async function createExportFile(
       cards.push(formatCard({ contact: { ...contact, nickname }, groupNames, photo }));
       lastDisplayName = getDisplayName(contact);
     } catch (error) {
-      if (!(error instanceof AddressBookError) || error.code === 'permissionDenied') throw error;
+      if (!isContactError(error)) throw error;
       unreadableIds.push(contactId);
     }
     await jobControl.reportProgress(cards.length + unreadableIds.length, contactIds.length);

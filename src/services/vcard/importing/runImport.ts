@@ -1,7 +1,7 @@
 import { addContactWithPhoto, PartialSaveError } from '../../contacts/saveContact';
 import { writePhoto } from '../../contacts/verifiedWrites';
 import { getContactTitle } from '../../names/displayName';
-import { AddressBookError, hasErrorCode, type AddressBook } from '../../platform/addressBook';
+import { hasErrorCode, isContactError, type AddressBook } from '../../platform/addressBook';
 import type { JobControl } from '../../scheduling/jobControl';
 import { insertMemberships, type Membership } from '../categories';
 import { decodePhoto } from '../photo';
@@ -65,7 +65,7 @@ export async function runImport(
         recordProblem(addition, 'partlySaved');
         return error.contactId;
       }
-      rethrowUnlessRefusal(error);
+      if (!isContactError(error)) throw error;
       recordProblem(addition, 'writeRefused');
       return null;
     }
@@ -114,11 +114,7 @@ async function savePhoto(
     if (!(await addressBook.readPhoto(contactId))) await writePhoto(addressBook, contactId, photo);
     return true;
   } catch (error) {
-    rethrowUnlessRefusal(error);
+    if (!isContactError(error)) throw error;
     return false;
   }
-}
-
-function rethrowUnlessRefusal(error: unknown): void {
-  if (!(error instanceof AddressBookError) || error.code === 'permissionDenied') throw error;
 }
