@@ -93,6 +93,18 @@ test('a merge whose undo was killed is not listed as undone', async () => {
   expect(findUndoneOperationIds(stores.operations.getState().operations)).toEqual(new Set());
 });
 
+test('undoing a merge keeps a number that the restored contact has lost since', async () => {
+  const copyId = await addressBook.addContact({ ...ZACK, phones: NEW_IDENTITY.phones });
+  const { mergeSelection, undoMerge } = stores.merges.getState();
+  const operationId = await mergeSelection({ keptId: 'zack', otherIds: [copyId] });
+  const { ids } = await stores.recycleBin.getState().restoreEntries([1]);
+  await addressBook.patchContact(ids[0], { phones: [] });
+
+  await undoMerge(operationId);
+
+  expect((await addressBook.readContact('zack')).phones).toHaveLength(2);
+});
+
 describe('with a full database', () => {
   test('a deleted contact reaches the recycle bin without a relaunch', async () => {
     injectFaultAfter('deleteContact', 'fullDatabase');

@@ -5,9 +5,12 @@ import {
   type ContactRow,
   type TextField,
 } from '../contacts/contactFields';
+import { isPatchEmpty } from '../contacts/contactPatch';
+import { createMissingFieldsPatch } from '../contacts/missingFields';
 import { removeTags, splitWords } from '../tagging/nicknameText';
-import { NAME_FIELDS } from './mergePlan';
+import { NAME_FIELDS, type MergeSource } from './mergePlan';
 import { findMissingRows } from './mergeRows';
+import { planMerge } from './planMerge';
 
 /** The fields of each set revert together, so an edited name is never left half reverted. */
 const TEXT_FIELD_SETS: readonly (readonly TextField[])[] = [
@@ -50,4 +53,26 @@ export function planUndo(
       : current.birthday,
     nickname: removeTags(current.nickname, addedWords),
   };
+}
+
+/**
+ * Whether `members` still hold every value that `current` has and `reverted` lacks. A member that was
+ * restored on its own, or that an incomplete merge left behind, can have been edited since.
+ */
+export function isRevertLossless(
+  current: Contact,
+  reverted: Contact,
+  members: readonly MergeSource[],
+  defaultRegion: string,
+): boolean {
+  const kept = { contact: reverted, photo: null, userNickname: reverted.nickname };
+  const remerged = planMerge(kept, members, defaultRegion).contact;
+  const listWords = ({ nickname, note }: Contact): string[] => [nickname, note].flatMap(splitWords);
+  const remainingWords = new Set(
+    [reverted, ...members.map(({ contact }) => contact)].flatMap(listWords),
+  );
+  return (
+    isPatchEmpty(createMissingFieldsPatch(current, remerged)) &&
+    listWords(current).every((word) => remainingWords.has(word))
+  );
 }

@@ -12,9 +12,10 @@ import { AddressBookError } from '../platform/addressBook';
 import { editNickname } from '../tagging/editNickname';
 import { reconcileIntendedEntries } from '../tagging/writeNickname';
 import { canUndoMerge, readMergeDetails } from './mergeDetails';
-import type { MergeDependencies } from './mergeSource';
+import type { MergeSource } from './mergePlan';
+import { readMergeSources, type MergeDependencies } from './mergeSource';
 import { getPhotoChecksum } from './photoChecksum';
-import { planUndo } from './planUndo';
+import { isRevertLossless, planUndo } from './planUndo';
 
 /**
  * Restores the merged contacts, and only then takes their values off the kept contact. Edits made
@@ -43,7 +44,10 @@ export async function undoMerge(
   for (const member of members) returnMemberRows(database, merge.keptContactId, member);
   // Android can link a restored contact to the kept one. A revert would then delete both copies.
   const isLinked = members.some((member) => member.contactId === merge.keptContactId);
-  if (!isLinked) await revertKeptContact(dependencies, merge);
+  if (!isLinked) {
+    const memberIds = members.flatMap((member) => member.contactId ?? []);
+    await revertKeptContact(dependencies, merge, await readMergeSources(dependencies, memberIds));
+  }
 
   // Operation History shows the merge as undone as soon as a finished undo refers to it.
   database.transaction((transaction) => {
@@ -53,16 +57,22 @@ export async function undoMerge(
   });
 }
 
-/** Does nothing when the kept contact is gone. */
-async function revertKeptContact(dependencies: MergeDependencies, merge: Merge): Promise<void> {
+/** Does nothing when the kept contact is gone, or has the only copy of a merged value. */
+async function revertKeptContact(
+  dependencies: MergeDependencies,
+  merge: Merge,
+  members: readonly MergeSource[],
+): Promise<void> {
   const { database, addressBook, defaultRegion } = dependencies;
   const current = await addressBook.readContact(merge.keptContactId);
   if (!current || belongsToAnotherPerson(database, current.id, current)) return;
 
   const target = planUndo(merge, current, defaultRegion);
+  if (!isRevertLossless(current, target, members, defaultRegion)) return;
   await writeLinkedContact(dependencies, current, target);
   const photo = merge.photoChecksum === null ? null : await addressBook.readPhoto(current.id);
-  if (photo && getPhotoChecksum(photo) === merge.photoChecksum) {
+  const hasMemberPhoto = members.some((member) => member.photo !== null);
+  if (photo && hasMemberPhoto && getPhotoChecksum(photo) === merge.photoChecksum) {
     await writePhoto(addressBook, current.id, null);
   }
   await editNickname(dependencies, current.id, target.nickname);
