@@ -82,13 +82,17 @@ describe('after a kill', () => {
   });
 });
 
-test('a merge whose undo was killed is not listed as undone', async () => {
+test('a merge whose undo failed at its last step is not listed as undone', async () => {
   const copyId = await addressBook.addContact({ ...ZACK, nickname: 'Captain' });
   const { mergeSelection, undoMerge } = stores.merges.getState();
   const operationId = await mergeSelection({ keptId: 'zack', otherIds: [copyId] });
-  injectFaultAfter('setNickname', 'kill');
+  const { setNickname } = addressBook;
+  jest.spyOn(addressBook, 'setNickname').mockImplementationOnce(async (...parameters) => {
+    await setNickname(...parameters);
+    throw new Error('Unexpected failure');
+  });
 
-  await relaunchAfter(undoMerge(operationId));
+  await expect(undoMerge(operationId)).rejects.toThrow();
 
   expect(findUndoneOperationIds(stores.operations.getState().operations)).toEqual(new Set());
 });
