@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'accent' }: BadgeProps): ReactElement {
   const { container, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.badge, { backgroundColor: usePalette()[container] }]}>
-      <AppText variant="label" color={content} numberOfLines={1}>
+      <AppText variant="label" color={content} numberOfLines={1} maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </View>

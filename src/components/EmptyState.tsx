@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 24 },
   title: { marginTop: 12 },
   message: { maxWidth: 300 },
-  action: { marginTop: 12 },
+  action: { minWidth: 140, marginTop: 12 },
 });

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
+
+/** With larger text, the title and the value no longer fit side by side. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface NavigationRowProps {
   title: string;
@@ -16,13 +19,16 @@ interface NavigationRowProps {
 
 /** A row that opens another screen or a sheet. */
 export function NavigationRow({ icon, value, ...rowProps }: NavigationRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isValueBelow = !rowProps.subtitle && fontScale > MAX_INLINE_FONT_SCALE;
   return (
     <ListRow
       {...rowProps}
+      subtitle={isValueBelow ? value : rowProps.subtitle}
       leading={icon && <IconTile icon={icon} />}
       trailing={
         <>
-          {value ? (
+          {value && !isValueBelow ? (
             <AppText color="secondaryText" numberOfLines={1} style={styles.value}>
               {value}
             </AppText>

@@ -78,10 +78,10 @@ const DARK_PALETTE: Palette = {
 
 export const BACKGROUND_COLORS = {
   standard: { light: LIGHT_PALETTE.background, dark: DARK_PALETTE.background },
-  sky: { light: '#E8F1FC', dark: '#0A1322' },
-  mint: { light: '#E8F5EE', dark: '#091511' },
-  sand: { light: '#F8F1E5', dark: '#16120B' },
-  rose: { light: '#FBEDF0', dark: '#190D11' },
+  sky: { light: '#E8F1FC', dark: '#0B1A33' },
+  mint: { light: '#E8F5EE', dark: '#0A1F17' },
+  sand: { light: '#F8F1E5', dark: '#211808' },
+  rose: { light: '#FBEDF0', dark: '#260E16' },
 } as const;
 
 /** How much of the background colour covers a background image. */

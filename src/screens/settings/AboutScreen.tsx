@@ -15,6 +15,7 @@ import { AppIconImage } from './AppIconImage';
 const CREDITS = [
   { use: 'regions', source: 'libphonenumber, The Libphonenumber Authors · Apache 2.0' },
   { use: 'pinyin', source: 'pinyin-pro · MIT' },
+  { use: 'characterForms', source: 'Unicode CLDR, Unicode, Inc. · Unicode License' },
   { use: 'transliteration', source: 'AnyAscii, Hunter WB · ISC' },
   { use: 'typeface', source: 'Inter, The Inter Project Authors · SIL OFL 1.1' },
   { use: 'icons', source: 'Material Design Icons, Pictogrammers · Apache 2.0' },

@@ -22,7 +22,6 @@ export const common = {
   noResults: 'No results',
   openSettings: 'Open Settings',
   remove: 'Remove',
-  rename: 'Rename',
   retry: 'Try again',
   save: 'Save',
   search: 'Search',

@@ -48,6 +48,7 @@ export const settings = {
   creditUses: {
     regions: 'Number formats and home regions',
     pinyin: 'Pinyin readings',
+    characterForms: 'Simplified and traditional characters',
     transliteration: 'Latin spellings of other scripts',
     typeface: 'Typeface',
     icons: 'Icons',

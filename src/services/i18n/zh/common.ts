@@ -22,7 +22,6 @@ export const common = {
   noResults: '没有结果',
   openSettings: '打开设置',
   remove: '移除',
-  rename: '重命名',
   retry: '重试',
   save: '保存',
   search: '搜索',

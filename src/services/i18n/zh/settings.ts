@@ -47,6 +47,7 @@ export const settings = {
   creditUses: {
     regions: '号码格式与归属地',
     pinyin: '汉字拼音',
+    characterForms: '繁简转换',
     transliteration: '其他文字的拉丁拼写',
     typeface: '字体',
     icons: '图标',
