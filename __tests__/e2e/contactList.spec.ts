@@ -114,3 +114,24 @@ test('limited access shows a banner and the shared contacts', async ({ app }) =>
   await expect(app.getText('Ninekey sees only the contacts you shared.')).toBeVisible();
   await expect(app.getRow('All 12', 'radio')).toBeVisible();
 });
+
+test('a slow device survives a search that is cleared and retyped at once', async ({
+  app,
+  page,
+}) => {
+  await app.open({ scenario: 'large' });
+  await app.openTab('contacts');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  // One of these delays types the next query while the full list is still rendering.
+  for (const delayMs of [20, 40, 60, 100, 150]) {
+    await page.getByRole('searchbox').fill('zacktay');
+    await expect(app.getRow('Aaron')).toHaveCount(0);
+    await page.getByRole('searchbox').clear();
+    await page.waitForTimeout(delayMs);
+  }
+  await page.getByRole('searchbox').fill('zacktay');
+
+  await expect(app.getRow('Zack Taylor')).toBeInViewport();
+});

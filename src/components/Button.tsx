@@ -58,7 +58,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <AppText variant="button" color={content} isCentered style={styles.label}>
+      <AppText
+        variant="button"
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={fill ? 2 : 1.4}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

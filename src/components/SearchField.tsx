@@ -29,7 +29,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.3}
         value={value}
         onChangeText={onChange}
         style={styles.input}

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -27,8 +27,7 @@ import { useContactSelection } from './useContactSelection';
 export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): ReactElement {
   const { t } = useTranslation();
   const hasContacts = useAppStore('contacts', (state) => state.contacts.length > 0);
-  const [input, setInput] = useState('');
-  const query = useDeferredValue(input);
+  const [query, setQuery] = useState('');
   const [groupId, setGroupId] = useState<number | null>(null);
   const group = useGroup(groupId);
   const matches = useContactMatches(query, group?.memberIds);
@@ -78,8 +77,8 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
             <View style={styles.search}>
               <SearchField
                 placeholder={t('contacts.searchPlaceholder')}
-                value={input}
-                onChange={setInput}
+                value={query}
+                onChange={setQuery}
               />
             </View>
             <GroupChips

@@ -16,7 +16,11 @@ export function ContactEditorScreen({
   const { contactId, phoneNumber } = route.params ?? {};
 
   function showSavedContact(savedId: string): void {
+    const isAboveDetails =
+      contactId !== undefined && navigation.getState().routes.at(-2)?.name === 'ContactDetails';
     if (savedId === contactId) navigation.goBack();
+    // The id changed during the edit, so the Details screen underneath must follow it.
+    else if (isAboveDetails) navigation.popTo('ContactDetails', { contactId: savedId });
     else navigation.replace('ContactDetails', { contactId: savedId });
   }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -23,8 +23,7 @@ export function ContactSearchList({
   ...listProps
 }: ContactSearchListProps): ReactElement {
   const { t } = useTranslation();
-  const [input, setInput] = useState('');
-  const query = useDeferredValue(input);
+  const [query, setQuery] = useState('');
   const contactIds = useMemo(() => contacts?.map((contact) => contact.id), [contacts]);
   const matches = useContactMatches(query, contactIds);
 
@@ -33,8 +32,8 @@ export function ContactSearchList({
       <View style={styles.search}>
         <SearchField
           placeholder={t('contacts.searchPlaceholder')}
-          value={input}
-          onChange={setInput}
+          value={query}
+          onChange={setQuery}
         />
       </View>
       {matches.length === 0 && query.trim() === '' ? (

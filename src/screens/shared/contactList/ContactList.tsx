@@ -1,12 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useContext, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { SCREEN_MARGIN } from '../../../components/theme/metrics';
-import { createStylesHook } from '../../../components/theme/ThemeContext';
+import { BackgroundImageContext, createStylesHook } from '../../../components/theme/ThemeContext';
 import { useTranslation } from '../../../components/TranslationContext';
 import type { TextMatch } from '../../../services/search/searchByText';
 import { ContactMatchRow, type ContactHandlers } from './ContactMatchRow';
@@ -26,6 +26,10 @@ interface ContactListProps extends ContactHandlers {
   selectedIds?: ReadonlySet<string>;
 }
 
+/**
+ * Never pass it deferred or transition values: FlashList changes its layout state while it renders,
+ * so after an interrupted render it asks for rows that do not exist.
+ */
 export function ContactList({
   query,
   matches,
@@ -35,6 +39,8 @@ export function ContactList({
   const styles = useStyles();
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  // A sticky header is opaque, and would draw a band across a background image.
+  const hasStickyHeaders = useContext(BackgroundImageContext) === null;
   const isSearching = query.trim() !== '';
   const hasSections = !isSearching && matches.length >= MIN_CONTACTS_FOR_SECTIONS;
   const items = useMemo(() => {
@@ -91,7 +97,7 @@ export function ContactList({
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === 'string' ? `header:${item}` : item.contact.id)}
         getItemType={(item) => typeof item}
-        stickyHeaderIndices={headerIndices}
+        stickyHeaderIndices={hasStickyHeaders ? headerIndices : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={!hasSections}
         keyboardDismissMode="on-drag"

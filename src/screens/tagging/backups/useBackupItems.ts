@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { searchByText } from '../../../services/search/searchByText';
 import { listBackups, type BackupListItem } from '../../../services/tagging/backupList';
@@ -14,7 +14,7 @@ export function useBackupItems(query: string): BackupItems {
   const index = useAppStore('contacts', (state) => state.index);
   const backups = useAppStore('tagging', (state) => state.backups);
   const tagStates = useAppStore('tagging', (state) => state.tagStates);
-  const searchText = useDeferredValue(query.trim().toLowerCase());
+  const searchText = query.trim().toLowerCase();
 
   const allItems = useMemo(
     () => listBackups(index.entries, backups, tagStates),
