@@ -240,3 +240,16 @@ test.describe('Recycle Bin', () => {
     await expect(app.getText('The Recycle Bin is empty')).toBeVisible();
   });
 });
+
+test('Details follows a contact whose id changed during an edit', async ({ app, page }) => {
+  await app.open();
+  await openEditor(app, 'Zack Taylor');
+  await getInput(app, 'Company').fill('Summit Robotics');
+  await page.evaluate(() => window.preview.addressBook.changeContactId('zack', 'synced'));
+
+  await app.pressButton('Save');
+  await expect(app.getText('Head of Sales · Summit Robotics')).toBeVisible();
+  await app.pressButton('Back');
+
+  await expect(page.getByRole('tab', { name: 'Contacts', selected: true })).toBeVisible();
+});

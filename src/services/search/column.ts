@@ -12,12 +12,15 @@ export interface Column {
 const ROW_STRIDE = 8;
 
 export function createColumn<Item>(items: readonly Item[], getRow: (item: Item) => string): Column {
-  const rows = items.map(getRow);
-  const rowEnds = new Array<number>(rows.length);
+  const rowCount = items.length;
+  const rows = new Array<string>(rowCount);
+  const rowEnds = new Array<number>(rowCount);
   let offset = 0;
-  for (let row = 0; row < rows.length; row++) {
-    offset += (rows[row] as string).length + 1;
-    rowEnds[row] = offset;
+  for (let index = 0; index < rowCount; index++) {
+    const row = getRow(items[index] as Item);
+    rows[index] = row;
+    offset += row.length + 1;
+    rowEnds[index] = offset;
   }
   return { text: rows.join('\n'), rowEnds };
 }

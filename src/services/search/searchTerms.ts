@@ -72,6 +72,18 @@ function addSequence(terms: TokenTerms, sequence: readonly string[]): void {
   if (sequence.length > 1) terms.tokenLines += line;
 }
 
+/** Syllables and given names repeat across an address book, and a lookup is faster than a mapping. */
+const keysByReading = new Map<string, string>();
+
+function getReadingKeys(reading: string): string {
+  let keys = keysByReading.get(reading);
+  if (keys === undefined) {
+    keys = mapLettersToKeys(reading);
+    keysByReading.set(reading, keys);
+  }
+  return keys;
+}
+
 function createEmptyTerms(): TokenTerms {
   return { initials: '', wholeSpelling: '', laterSpellings: '', tokenLines: '' };
 }
@@ -83,7 +95,7 @@ export function getTokenTerms(allTokens: readonly NameToken[]): Record<Alphabet,
   const keys = createEmptyTerms();
   for (const letterSequence of getReadingSequences(tokens)) {
     addSequence(letters, letterSequence);
-    addSequence(keys, letterSequence.map(mapLettersToKeys));
+    addSequence(keys, letterSequence.map(getReadingKeys));
   }
   return { letters, keys };
 }
