@@ -168,6 +168,17 @@ describe('calling', () => {
     expect(screen.queryByText(/can’t|couldn’t/)).toBeNull();
   });
 
+  test('Call in Details skips a phone row without digits', async () => {
+    const phones = [{ label: 'home', number: 'n/a' }, ...zack.phones];
+    const { device } = await renderApp([{ ...zack, phones }]);
+    typeKeys('98');
+    await pressControl('Details for match 1');
+
+    await pressControl('Call');
+
+    expect(device.callPromptUrls).toEqual(['tel:4155550142']);
+  });
+
   test('a refused service code can be copied', async () => {
     const { device } = await renderApp();
     typeKeys('*123#');

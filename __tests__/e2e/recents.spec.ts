@@ -22,6 +22,19 @@ test('a call from the keypad appears under Today', async ({ app, page }) => {
   await expect(app.getRow('Yuki Vance')).toBeVisible();
 });
 
+test('Today becomes Yesterday at midnight while Recents is open', async ({ app, page }) => {
+  await page.clock.install({ time: new Date(2026, 2, 9, 23, 50) });
+  await app.open();
+  await typeKeys(app, '2065550117');
+  await app.pressButton('Call');
+  await app.openTab('recents');
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+
+  await page.clock.fastForward('15:00');
+
+  await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+});
+
 test('only the visible rows of 10,000 calls are rendered', async ({ app }) => {
   await app.open();
   await seedCalls(

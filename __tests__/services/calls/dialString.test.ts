@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { formatDialString, toDialString } from '../../../src/services/calls/dialString';
+import {
+  extractPastedNumber,
+  formatDialString,
+  toDialString,
+} from '../../../src/services/calls/dialString';
 
 const dialStrings = fc.stringOf(fc.constantFrom(...'0123456789+*#,;'), { maxLength: 30 });
 
@@ -24,6 +28,18 @@ describe('toDialString', () => {
     ['a Chinese extension', '010-5555 0100 转 801', '01055550100,801'],
     ['a tel: URL', 'tel:%2B1-415-555-0142;ext=12', '+14155550142,12'],
     ['pauses and waits', '555-0100,,8;9#', '5550100,,8;9#'],
+    [
+      'a long run of pauses',
+      '+1 646 555 0100,,123456789#,,,,,,0#',
+      '+16465550100,,123456789#,,,,,,0#',
+    ],
+    ['pause and wait letters', '555-0100pp8w9', '5550100,,8;9'],
+    ['two numbers with a space between them', '13800004321 13900001122', '13800004321'],
+    [
+      'a forwarding code with an international number',
+      '**21*+14155550142#\n',
+      '**21*+14155550142#',
+    ],
     ['a service code', ' *123# ', '*123#'],
     ['vanity letters', '1-800-FLOWERS', '18003569377'],
     ['vanity words', '+1 (800) got junk', '+18004685865'],
@@ -48,6 +64,22 @@ describe('toDialString', () => {
       ),
       { seed: 1 },
     );
+  });
+});
+
+describe('extractPastedNumber', () => {
+  test.each([
+    ['a list', '415-555-0142, (206) 555-0117', '4155550142'],
+    ['a Chinese list', '13800004321，13900001122', '13800004321'],
+    ['a room number and a comma', 'Room 301, 415 555 0142', '4155550142'],
+    ['a date', '2026-03-09 missed call from 415 555 0142', '4155550142'],
+    ['opening hours', '138 0000 4321 (9:00-18:00)', '13800004321'],
+    ['an hour', 'Call 415 555 0142 9am to 5pm', '4155550142'],
+    ['an extension after a comma', '415-555-0142, 12', '4155550142,12'],
+    ['an access code after a comma', '415-555-0142, 123456789#', '4155550142,123456789#'],
+    ['a calling card number', '8005550100,,4155550142', '8005550100,,4155550142'],
+  ])('handles %s', (_kind, text, expected) => {
+    expect(extractPastedNumber(text)).toBe(expected);
   });
 });
 

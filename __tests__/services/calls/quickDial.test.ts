@@ -28,6 +28,17 @@ test('follows the contact when another person has taken over the number', () => 
   expect(resolveSlot([zack, successor])).toEqual({ contact: zack, phone: zack.phones[0] });
 });
 
+test('skips a phone row without digits when it follows the contact', () => {
+  const phones = [
+    { label: 'home', number: 'n/a' },
+    { label: 'mobile', number: '(206) 555-0117' },
+  ];
+
+  expect(resolveSlot([createPerson('Zack Taylor', null, { id: 'zack', phones })]).phone).toBe(
+    phones[1],
+  );
+});
+
 test('follows the number when the contact was merged into another', () => {
   const kept = createPerson('Zack Taylor', ASSIGNED_NUMBER, { id: 'kept' });
 

@@ -8,10 +8,11 @@ import { ListRow } from '../../components/ListRow';
 import { NavigationRow } from '../../components/NavigationRow';
 import { useTranslation } from '../../components/TranslationContext';
 import type { ContactSummary } from '../../services/contacts/contact';
+import { isCallable } from '../../services/search/searchSection';
 import { useAppStore } from '../../stores/StoresContext';
 import { GroupMembershipSheet } from '../groups/GroupMembershipSheet';
 import { DETAIL_SEPARATOR, useNumberText } from '../shared/useNumberText';
-import { useCopyText } from './useCopyText';
+import { useCopyText } from '../shared/useCopyText';
 import type { DetailItem } from './useDetailItems';
 
 interface ContactOptionsProps {
@@ -35,7 +36,8 @@ export function ContactOptions({
   const [openSheet, setOpenSheet] = useState<'groups' | 'numbers' | 'copy' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const { id: contactId, phones } = contact;
+  const contactId = contact.id;
+  const phones = contact.phones.filter(isCallable);
   const groupNames = groups
     .filter((group) => group.memberIds.includes(contactId))
     .map((group) => group.name);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { DetailIcon } from './DetailIcon';
-import { useCopyText } from './useCopyText';
+import { useCopyText } from '../shared/useCopyText';
 import type { DetailItem } from './useDetailItems';
 
 export function DetailRow({ item }: { item: DetailItem }): ReactElement {

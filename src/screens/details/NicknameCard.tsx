@@ -11,7 +11,7 @@ import type { ContactSummary } from '../../services/contacts/contact';
 import { filterPresentTags } from '../../services/tagging/nicknameText';
 import { getUserNickname } from '../../services/tagging/userNickname';
 import { DetailIcon } from './DetailIcon';
-import { useCopyText } from './useCopyText';
+import { useCopyText } from '../shared/useCopyText';
 
 interface NicknameCardProps {
   contact: ContactSummary;

@@ -9,6 +9,7 @@ import { createStylesHook } from '../../components/theme/ThemeContext';
 import { Touchable } from '../../components/Touchable';
 import { useTranslation } from '../../components/TranslationContext';
 import type { ContactSummary } from '../../services/contacts/contact';
+import { isCallable } from '../../services/search/searchSection';
 import { useContactActions } from '../shared/useContactActions';
 
 /** One-tap actions on the contact's first number and first email. */
@@ -17,7 +18,7 @@ export function QuickActions({ contact }: { contact: ContactSummary }): ReactEle
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { callNumber, sendText, sendEmail } = useContactActions();
-  const [phone] = contact.phones;
+  const phone = contact.phones.find(isCallable);
   const [email] = contact.emails;
 
   return (

@@ -12,6 +12,7 @@ import type { Selection } from '../shared/useSelection';
 import { CallNoteSheet } from './CallNoteSheet';
 import { CallOptionsSheet } from './CallOptionsSheet';
 import { CallRow } from './CallRow';
+import { useTodayStart } from './useTodayStart';
 
 /** A number is the heading of the day that starts at that timestamp. */
 type CallListItem = number | Call;
@@ -29,6 +30,8 @@ function getItemKey(item: CallListItem): string {
 
 export function CallList({ calls, selection, isEditing, onDelete }: CallListProps): ReactElement {
   const { formatDay } = useTranslation();
+  // The headings "Today" and "Yesterday" depend on the current day.
+  const todayStart = useTodayStart();
   const [optionsCall, setOptionsCall] = useState<Call | null>(null);
   const [editedRecord, setEditedRecord] = useState<CallRecord | null>(null);
   const listRef = useRef<FlashListRef<CallListItem>>(null);
@@ -63,6 +66,7 @@ export function CallList({ calls, selection, isEditing, onDelete }: CallListProp
       <FlashList
         ref={listRef}
         data={items}
+        extraData={todayStart}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={(item) => typeof item}

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { useTranslation } from '../../components/TranslationContext';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppStore } from '../../stores/StoresContext';
+import { LoadErrorState } from '../shared/LoadErrorState';
 import { useBackButton } from '../shared/useBackButton';
 import { useRunAction } from '../shared/useRunAction';
 import { useSelection } from '../shared/useSelection';
@@ -56,12 +57,10 @@ export function RecentsScreen({ navigation }: TabScreenProps<'Recents'>): ReactE
     if (status === 'loading') return <LoadingState message={t('recents.loading')} />;
     if (status === 'error') {
       return (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="destructive"
+        <LoadErrorState
           title={t('recents.loadFailedTitle')}
           message={t('recents.loadFailedMessage')}
-          action={{ label: t('common.retry'), onPress: reloadCalls }}
+          onRetry={reloadCalls}
         />
       );
     }

@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { SheetAction } from '../../components/ActionSheet';
-import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
-import { useServices } from '../../stores/StoresContext';
 import { useContactActions } from './useContactActions';
-import { useRunAction } from './useRunAction';
+import { useCopyText } from './useCopyText';
 
 type NumberActions = Record<'createContact' | 'addToContact' | 'sendText' | 'copy', SheetAction>;
 
 /** What can be done with a typed or called number, as rows for a sheet or a list. */
 export function useNumberActions(phoneNumber: string): NumberActions {
   const navigation = useNavigation();
-  const { clipboard } = useServices();
   const { t } = useTranslation();
   const { sendText } = useContactActions();
-  const runAction = useRunAction();
+  const copyText = useCopyText();
 
   return {
     createContact: {
@@ -36,11 +33,7 @@ export function useNumberActions(phoneNumber: string): NumberActions {
     copy: {
       icon: 'content-copy',
       label: t('dialer.copyNumber'),
-      onPress: () =>
-        runAction(async () => {
-          await clipboard.writeText(phoneNumber);
-          showToast(t('common.copied'));
-        }),
+      onPress: () => copyText(phoneNumber),
     },
   };
 }

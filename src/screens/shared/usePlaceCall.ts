@@ -4,14 +4,15 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { showToast } from '../../components/Toast';
 import { useTranslation } from '../../components/TranslationContext';
 import { toDialString } from '../../services/calls/dialString';
-import { useServices, useStores } from '../../stores/StoresContext';
+import { useStores } from '../../stores/StoresContext';
+import { useCopyText } from './useCopyText';
 
 type PlaceCall = (number: string, contactId?: string) => Promise<boolean>;
 
 /** Returns a function that calls, explains any failure, and resolves to whether the call opened. */
 export function usePlaceCall(): PlaceCall {
   const { calls } = useStores();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const confirm = useConfirm();
   const { t } = useTranslation();
 
@@ -26,10 +27,7 @@ export function usePlaceCall(): PlaceCall {
           message: t('dialer.calling.serviceCodeMessage', { number: dialString }),
           confirmLabel: t('common.copy'),
         });
-        if (shouldCopy) {
-          await clipboard.writeText(dialString);
-          showToast(t('common.copied'));
-        }
+        if (shouldCopy) copyText(dialString);
       } else if (outcome === 'unavailable' || outcome === 'invalidNumber') {
         showToast(t(`dialer.calling.${outcome}`));
       } else if (hasRecordFailed) {
@@ -37,6 +35,6 @@ export function usePlaceCall(): PlaceCall {
       }
       return outcome === 'opened';
     },
-    [calls, clipboard, confirm, t],
+    [calls, confirm, copyText, t],
   );
 }

@@ -19,7 +19,15 @@ const EXTENSION_MARKER =
 const VANITY_NUMBER =
   /(^|\D)((?:1[ .-]?)?\(?8(?:00|33|44|55|66|77|88)\)?[ .-]?)((?:\d{1,3}[ .-]?)?[a-z](?:[ .-]?[a-z\d]){3,})/i;
 const VANITY_SUBSCRIBER_LENGTH = 7;
-const NUMBER_IN_TEXT = /\+?[ (]{0,2}[*#]*\d(?:[ ().,;-]{0,4}[\d*#])*/g;
+/** Older phones store a pause as `p` and a wait as `w`. */
+const PAUSE_LETTERS = /(\d)([pw]+)(?=\d)/gi;
+/** No single number has two unspaced runs of ten digits. */
+const SPACE_BETWEEN_NUMBERS = /((?:\d[.-]?){10}) +(?=\+?(?:\d[.-]?){10})/g;
+const NUMBER_IN_TEXT = /\+?[ (]{0,2}[*#]*\d(?:(?:[ ().,;-]{0,4}|[,;]+)(?:[\d#]|\*\+?))*/g;
+
+const DATE_OR_TIME = /\b(?:20\d\d-[01]\d-[0-3]\d(?![\d-])|\d\d?[:：]\d\d\b|\d\d? ?[ap]m\b)/gi;
+/** In prose, a comma before a long number is punctuation, unless a `#` marks an access code. */
+const LIST_SEPARATOR = /(?:[，；]|[,;] ) *(?=[+(]*(?:\d[ ().-]{0,2}){7})(?![\d ]*#)/g;
 
 /** Shorter numbers are emergency, carrier or service numbers. */
 const MIN_SUBSCRIBER_NUMBER_LENGTH = 7;
@@ -43,11 +51,22 @@ export function toDialString(text: string): string {
     .replace(OPTIONAL_TRUNK_PREFIX, '$1')
     .replace(AREA_CODE_SLASH, '$1')
     .replace(VANITY_NUMBER, convertVanityNumber)
-    .replace(EXTENSION_MARKER, '$1,');
+    .replace(PAUSE_LETTERS, convertPauseLetters)
+    .replace(EXTENSION_MARKER, '$1,')
+    .replace(SPACE_BETWEEN_NUMBERS, '$1\n');
   const numbers = (normalizedText.match(NUMBER_IN_TEXT) ?? []).map((number) =>
     number.replace(NON_DIAL_CHARACTERS, ''),
   );
   return numbers.find((number) => !isShortNumber(number)) ?? numbers[0] ?? '';
+}
+
+/** `toDialString` for prose, where a date, a time or a second number can adjoin the number. */
+export function extractPastedNumber(text: string): string {
+  return toDialString(text.replace(DATE_OR_TIME, '\n').replace(LIST_SEPARATOR, '\n'));
+}
+
+function convertPauseLetters(_match: string, digit: string, letters: string): string {
+  return digit + letters.replace(/p/gi, ',').replace(/w/gi, ';');
 }
 
 function convertVanityNumber(match: string, before: string, code: string, word: string): string {

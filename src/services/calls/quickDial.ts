@@ -1,4 +1,5 @@
 import type { ContactSummary } from '../contacts/contact';
+import { isCallable } from '../search/searchSection';
 import type { ContactPhone, PhoneDirectory } from './phoneDirectory';
 
 export const QUICK_DIAL_SLOTS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
@@ -22,7 +23,7 @@ export function resolveQuickDials(
   for (const { slot, contactId, number } of quickDials) {
     const contact = contactsById.get(contactId);
     const owner = directory.findOwner(number, contactId);
-    const firstPhone = contact?.phones[0];
+    const firstPhone = contact?.phones.find(isCallable);
     if (owner && (!contact || owner.contact.id === contactId)) targetsBySlot.set(slot, owner);
     else if (contact && firstPhone) targetsBySlot.set(slot, { contact, phone: firstPhone });
   }

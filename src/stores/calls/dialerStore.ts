@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { toDialString } from '../../services/calls/dialString';
+import { extractPastedNumber } from '../../services/calls/dialString';
 import { searchByDigits, type DigitSearchResult } from '../../services/search/searchByDigits';
 import type { StoreDependencies } from '../storeDependencies';
 import type { CallsStore } from './callsStore';
@@ -52,7 +52,7 @@ export function createDialerStore(
       deleteLastCharacter: () => setInput(get().input.slice(0, -1)),
 
       async pasteNumber() {
-        const dialString = toDialString(await services.clipboard.readText());
+        const dialString = extractPastedNumber(await services.clipboard.readText());
         if (dialString === '' || dialString.length > MAX_PASTED_LENGTH) return false;
         setInput(dialString);
         return true;
