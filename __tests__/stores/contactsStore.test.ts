@@ -6,7 +6,7 @@ import { createTestEnvironment, launchStores } from '../support/createTestEnviro
 const zack = createPerson('Zack Taylor', '415 555 0142', { id: 'zack' });
 const anna = createPerson('Anna Berg', '312 555 0198', { id: 'anna' });
 
-async function launch() {
+async function launchContactsStore() {
   const environment = await createTestEnvironment([zack, anna]);
   const stores = await launchStores(environment);
   return { ...environment, stores, getState: stores.contacts.getState };
@@ -18,13 +18,13 @@ function failNextRead(addressBook) {
 }
 
 test('contacts are in name order', async () => {
-  const { getState } = await launch();
+  const { getState } = await launchContactsStore();
 
   expect(getState().contacts.map(({ id }) => id)).toEqual(['anna', 'zack']);
 });
 
 test('a reload without changes keeps the index', async () => {
-  const { getState } = await launch();
+  const { getState } = await launchContactsStore();
   const { index } = getState();
 
   await getState().reloadContacts();
@@ -33,7 +33,7 @@ test('a reload without changes keeps the index', async () => {
 });
 
 test('one changed contact replaces one index entry', async () => {
-  const { addressBook, getState } = await launch();
+  const { addressBook, getState } = await launchContactsStore();
   const previousEntries = getState().index.entries;
 
   await addressBook.patchContact('zack', { givenName: 'Zoe' });
@@ -44,7 +44,7 @@ test('one changed contact replaces one index entry', async () => {
 });
 
 test('a contact keeps its groups when the app changes both its name and its number', async () => {
-  const { addressBook, stores, getState } = await launch();
+  const { addressBook, stores, getState } = await launchContactsStore();
   const { createGroup, addMembers } = stores.groups.getState();
   addMembers(createGroup('Clients'), ['zack']);
   const original = await addressBook.readContact('zack');
@@ -67,7 +67,7 @@ test('a failed first read is an error state', async () => {
 });
 
 test('a failed later read keeps the loaded contacts', async () => {
-  const { addressBook, getState } = await launch();
+  const { addressBook, getState } = await launchContactsStore();
   failNextRead(addressBook);
 
   await getState().reloadContacts();

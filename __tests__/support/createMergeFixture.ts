@@ -40,12 +40,12 @@ export async function createMergeFixture({ onQuery = undefined } = {}) {
   insertCallRecord(database, { ...link, displayName: 'Zack', startedAt: 1, note: null });
 
   const dependencies = { database, addressBook, defaultRegion: 'US' };
-  async function relaunch() {
+  async function relaunchApp() {
     relinkContacts(database, await addressBook.listContacts());
     await reconcileRecycleBin(dependencies);
   }
-  await relaunch();
-  return { ...dependencies, relaunch };
+  await relaunchApp();
+  return { ...dependencies, relaunchApp };
 }
 
 /** Every contact with its photo, groups, quick dials and calls, independent of ids and order. */

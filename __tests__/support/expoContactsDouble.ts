@@ -13,7 +13,7 @@ const ADDRESS_PARTS = ['street', 'city', 'region', 'postcode', 'country'];
 const isIos = () => nativeStore.platform === 'ios';
 const createError = (code, message = code) => Object.assign(new Error(message), { code });
 
-function crash(reason) {
+function throwNativeCrash(reason) {
   nativeStore.crashes.push(reason);
   throw new Error(`Native crash: ${reason}`);
 }
@@ -96,7 +96,7 @@ function findAndroidRow(key, id) {
 
 function patchList(record, key, rows) {
   const keptIds = rows.flatMap((row) => row.id ?? []);
-  if (isIos() && new Set(keptIds).size < keptIds.length) crash('duplicate row id');
+  if (isIos() && new Set(keptIds).size < keptIds.length) throwNativeCrash('duplicate row id');
 
   for (const { id, state, ...columns } of rows.filter((row) => row.id)) {
     if (!isIos() && Object.keys(columns).length === 0) throw createError('ERR_UNEXPECTED');
@@ -163,7 +163,7 @@ export class Contact {
   }
 
   async patch(patch) {
-    if (isIos() && 'birthday' in patch) crash('patch with a birthday');
+    if (isIos() && 'birthday' in patch) throwNativeCrash('patch with a birthday');
     if ('note' in patch && !nativeStore.hasNotesEntitlement) throw createError('ERR_UNEXPECTED');
     return applyWrite(this.id, (record) => {
       for (const [key, value] of Object.entries(omitIgnoredKeys(patch))) {

@@ -19,11 +19,6 @@ export async function launchApp(environment) {
   return environment;
 }
 
-export async function relaunchApp(environment) {
-  screen.unmount();
-  return launchApp(environment);
-}
-
 /** Lets pending promises and zero-delay timers finish, and renders their results. */
 export async function flushUpdates() {
   await waitInAct(0);

@@ -21,7 +21,7 @@ export function generateContacts(count: number, seed: number): Contact[] {
 
 function generateChineseFields(random: Random, index: number): Partial<Contact> {
   const surname = random.pickItem(vocabulary.CHINESE_SURNAMES);
-  const givenName = repeat(random.nextBoolean(0.75) ? 2 : 1, () =>
+  const givenName = createItems(random.nextBoolean(0.75) ? 2 : 1, () =>
     random.pickItem(vocabulary.CHINESE_GIVEN_CHARACTERS),
   ).join('');
   const isInOneField = random.nextBoolean(0.3);
@@ -37,7 +37,7 @@ function generateChineseFields(random: Random, index: number): Partial<Contact> 
     jobTitle: isEmployed ? random.pickItem(vocabulary.CHINESE_JOB_TITLES) : '',
     phones: generatePhones(random, generateNumber),
     emails: generateEmails(random, `${random.nextDigits(5)}${index}@example.cn`),
-    addresses: repeat(Number(random.nextBoolean(0.2)), () => ({
+    addresses: createItems(Number(random.nextBoolean(0.2)), () => ({
       label: 'work',
       street: `${random.pickItem(vocabulary.CHINESE_STREETS)}${random.nextInteger(300) + 1}号`,
       city: random.pickItem(vocabulary.CHINESE_CITIES),
@@ -64,7 +64,7 @@ function generateLatinFields(random: Random, index: number): Partial<Contact> {
     jobTitle: isEmployed ? random.pickItem(vocabulary.LATIN_JOB_TITLES) : '',
     phones: generatePhones(random, generateNumber),
     emails: generateEmails(random, `${mailbox}${index}@example.com`),
-    addresses: repeat(Number(random.nextBoolean(0.2)), () => ({
+    addresses: createItems(Number(random.nextBoolean(0.2)), () => ({
       label: 'home',
       street: `${random.nextInteger(900) + 1} ${random.pickItem(vocabulary.US_STREETS)}`,
       city: random.pickItem(vocabulary.US_CITIES),
@@ -97,6 +97,6 @@ function generateEmails(random: Random, address: string): Contact['emails'] {
   return random.nextBoolean(0.4) ? [{ label: 'work', address }] : [];
 }
 
-function repeat<Item>(count: number, createItem: () => Item): Item[] {
+function createItems<Item>(count: number, createItem: () => Item): Item[] {
   return Array.from({ length: count }, createItem);
 }

@@ -93,7 +93,7 @@ const OUTSIDE_CHANGES = {
 };
 
 /** Relaunches, restores whatever is in the recycle bin, and describes the result. */
-async function recoverAndDescribe(fixture) {
+async function readRecoveredState(fixture) {
   const { database, addressBook } = fixture;
   await fixture.loadAddressBook();
   await reconcileRecycleBin(fixture);
@@ -141,7 +141,7 @@ describe.each(Object.keys(OPERATIONS))('a %s interrupted at any step', (operatio
         wasInterrupted = await fixture.runInterrupted(stepCount, operation);
         await OUTSIDE_CHANGES[changeName](fixture);
 
-        const result = await recoverAndDescribe(fixture);
+        const result = await readRecoveredState(fixture);
 
         expect({ stepCount, ...result }).toEqual({ stepCount, ...EXPECTED_RESULT });
       }
@@ -156,7 +156,7 @@ describe.each(Object.keys(OPERATIONS))('a %s interrupted at any step', (operatio
       wasInterrupted = await fixture.runInterrupted(stepCount, operation);
       await fixture.runInterrupted(Infinity, operation);
 
-      const result = await recoverAndDescribe(fixture);
+      const result = await readRecoveredState(fixture);
 
       expect({ stepCount, ...result }).toEqual({ stepCount, ...EXPECTED_RESULT });
     }

@@ -14,7 +14,7 @@ describe('mergeContacts', () => {
   async function createMergedFixture() {
     const fixture = await createMergeFixture();
     const operationId = await mergeContacts(fixture, MERGE_SELECTION);
-    await fixture.relaunch();
+    await fixture.relaunchApp();
     return { ...fixture, operationId };
   }
 

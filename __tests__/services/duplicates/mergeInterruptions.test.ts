@@ -34,7 +34,7 @@ async function createInterruptibleFixture() {
     await operation().catch(() => undefined);
     const wasInterrupted = remainingStepCount < 0;
     remainingStepCount = Infinity;
-    await fixture.relaunch();
+    await fixture.relaunchApp();
     return wasInterrupted;
   }
   return { ...fixture, interruptAt };
@@ -53,8 +53,8 @@ test('merging again after an interruption at any step gives the uninterrupted re
   const expectedPeople = await readPeople(reference);
 
   await forEachBoundary(async (fixture, stepIndex) => {
-    const merge = () => mergeContacts(fixture, MERGE_SELECTION);
-    const wasInterrupted = await fixture.interruptAt(stepIndex, merge);
+    const runMerge = () => mergeContacts(fixture, MERGE_SELECTION);
+    const wasInterrupted = await fixture.interruptAt(stepIndex, runMerge);
     const otherIds = MERGE_SELECTION.otherIds.filter((id) =>
       fixture.addressBook.state.contacts.has(id),
     );
@@ -67,8 +67,8 @@ test('merging again after an interruption at any step gives the uninterrupted re
 test('undoing after an interruption at any step of a merge gives the original contacts', async () => {
   await forEachBoundary(async (fixture, stepIndex) => {
     const originalPeople = await readPeople(fixture);
-    const merge = () => mergeContacts(fixture, MERGE_SELECTION);
-    const wasInterrupted = await fixture.interruptAt(stepIndex, merge);
+    const runMerge = () => mergeContacts(fixture, MERGE_SELECTION);
+    const wasInterrupted = await fixture.interruptAt(stepIndex, runMerge);
     for (const { id } of readOperations(fixture.database)) await undoMerge(fixture, id);
     expect([stepIndex, await readPeople(fixture)]).toEqual([stepIndex, originalPeople]);
     return wasInterrupted;
@@ -79,9 +79,9 @@ test('undoing again after an interruption at any step gives the original contact
   await forEachBoundary(async (fixture, stepIndex) => {
     const originalPeople = await readPeople(fixture);
     const operationId = await mergeContacts(fixture, MERGE_SELECTION);
-    const undo = () => undoMerge(fixture, operationId);
-    const wasInterrupted = await fixture.interruptAt(stepIndex, undo);
-    await undo();
+    const runUndo = () => undoMerge(fixture, operationId);
+    const wasInterrupted = await fixture.interruptAt(stepIndex, runUndo);
+    await runUndo();
     expect([stepIndex, await readPeople(fixture)]).toEqual([stepIndex, originalPeople]);
     return wasInterrupted;
   });

@@ -12,7 +12,7 @@ async function createMergedFixture() {
   const fixture = await createMergeFixture();
   const originalPeople = await readPeople(fixture);
   const operationId = await mergeContacts(fixture, MERGE_SELECTION);
-  await fixture.relaunch();
+  await fixture.relaunchApp();
   return { ...fixture, originalPeople, operationId, undo: () => undoMerge(fixture, operationId) };
 }
 
@@ -38,7 +38,7 @@ test('a second undo changes nothing', async () => {
 test('the undo follows a changed id of the kept contact', async () => {
   const fixture = await createMergedFixture();
   fixture.addressBook.changeContactId('kept', 'synced');
-  await fixture.relaunch();
+  await fixture.relaunchApp();
   await fixture.undo();
   expect(await readPeople(fixture)).toEqual(fixture.originalPeople);
 });

@@ -5,13 +5,15 @@ import { createPerson } from '../../support/createPerson';
 
 const NUMBER = '100-0001';
 
-function search(contacts, digits, options = {}) {
+function searchContacts(contacts, digits, options = {}) {
   return searchByDigits(buildSearchIndex(contacts, { defaultRegion: 'CN' }), digits, options);
 }
 const findTitles = (...parameters) =>
-  search(...parameters).candidates.map((candidate) => describeCandidate(candidate).title.text);
+  searchContacts(...parameters).candidates.map(
+    (candidate) => describeCandidate(candidate).title.text,
+  );
 const findCandidate = (contact, digits) =>
-  describeCandidate(search([contact], digits).candidates[0]);
+  describeCandidate(searchContacts([contact], digits).candidates[0]);
 
 describe('ranking', () => {
   it('orders the kinds of match', () => {
@@ -50,12 +52,14 @@ describe('ranking', () => {
 
   it('returns 50 candidates and counts every match', () => {
     const contacts = Array.from({ length: 60 }, () => createPerson('Bo Lee', NUMBER));
-    const { candidates, matchCount } = search(contacts, '2');
+    const { candidates, matchCount } = searchContacts(contacts, '2');
     expect([candidates.length, matchCount]).toEqual([50, 60]);
   });
 
   it('leaves out contacts without a number', () => {
-    expect(search([createPerson('Bo Lee'), createPerson('Bo Lee', ' ')], '25').matchCount).toBe(0);
+    expect(
+      searchContacts([createPerson('Bo Lee'), createPerson('Bo Lee', ' ')], '25').matchCount,
+    ).toBe(0);
   });
 });
 
@@ -115,7 +119,7 @@ describe('numbers', () => {
   });
 
   it.each(['', '+', ',', '86', '0139', '4#', '+489'])('matches nothing for "%s"', (digits) => {
-    expect(search([createPerson('Ivy', '13912345678')], digits).matchCount).toBe(0);
+    expect(searchContacts([createPerson('Ivy', '13912345678')], digits).matchCount).toBe(0);
   });
 
   it('calls the number that matched', () => {
@@ -125,6 +129,6 @@ describe('numbers', () => {
 
   it('searches by the first 20 digits only', () => {
     const number = '1'.repeat(20);
-    expect(search([createPerson('Ivy', number)], `${number}999`).matchCount).toBe(1);
+    expect(searchContacts([createPerson('Ivy', number)], `${number}999`).matchCount).toBe(1);
   });
 });

@@ -16,10 +16,13 @@ const latinName = fc
   .array(latinWord, { minLength: 1, maxLength: 4 })
   .map((words) => words.join(' '));
 const hanName = fc.stringOf(fc.constantFrom(...'阿大何西蔡行长'), { minLength: 1, maxLength: 3 });
-const keys = (minLength, maxLength) =>
+const createKeysArbitrary = (minLength, maxLength) =>
   fc.stringOf(fc.constantFrom(...'2349'), { minLength, maxLength });
 const addressBook = fc
-  .array(fc.tuple(fc.oneof(latinName, hanName), keys(2, 4)), { maxLength: 30, size: 'max' })
+  .array(fc.tuple(fc.oneof(latinName, hanName), createKeysArbitrary(2, 4)), {
+    maxLength: 30,
+    size: 'max',
+  })
   .map((rows) =>
     rows.map(([givenName, digits], position) =>
       createContact({
@@ -76,7 +79,7 @@ function getReferenceRank(contact, query) {
 
 it('finds the same contacts, with the same ranks, as a reference matcher', () => {
   fc.assert(
-    fc.property(addressBook, keys(1, 5), (contacts, query) => {
+    fc.property(addressBook, createKeysArbitrary(1, 5), (contacts, query) => {
       const { candidates } = searchByDigits(buildSearchIndex(contacts, OPTIONS), query);
       const expectedRanks = contacts
         .map((contact) => [contact.id, getReferenceRank(contact, query)])
@@ -91,7 +94,7 @@ it('finds the same contacts, with the same ranks, as a reference matcher', () =>
 
 it('highlights exactly the characters that spell the query', () => {
   fc.assert(
-    fc.property(addressBook, keys(1, 5), (contacts, query) => {
+    fc.property(addressBook, createKeysArbitrary(1, 5), (contacts, query) => {
       for (const candidate of searchByDigits(buildSearchIndex(contacts, OPTIONS), query)
         .candidates) {
         const { rank } = candidate.criterion;

@@ -1,7 +1,7 @@
 import { createContact } from '../../../src/services/contacts/contact';
 import { computeStatistics } from '../../../src/services/statistics/computeStatistics';
 
-function computeFor(fieldsList, language = 'en') {
+function computeFromFields(fieldsList, language = 'en') {
   const contacts = fieldsList.map((fields, index) => createContact({ ...fields, id: `${index}` }));
   return computeStatistics(contacts, { defaultRegion: 'CN', language });
 }
@@ -14,11 +14,11 @@ const createAddress = (city, region = '') => ({
   postalCode: '',
   country: '',
 });
-const inCity = (city) => ({ addresses: [createAddress(city)] });
+const createCityFields = (city) => ({ addresses: [createAddress(city)] });
 const BEIJING_PHONE = { label: 'mobile', number: '138 0013 8000' };
 
 test('an empty address book has no counts and no bars', async () => {
-  expect(await computeFor([])).toEqual({
+  expect(await computeFromFields([])).toEqual({
     totalCount: 0,
     withPhoneCount: 0,
     withEmailCount: 0,
@@ -29,7 +29,7 @@ test('an empty address book has no counts and no bars', async () => {
 });
 
 test('each counter counts a contact once and ignores blank values', async () => {
-  const statistics = await computeFor([
+  const statistics = await computeFromFields([
     { phones: [BEIJING_PHONE, BEIJING_PHONE], company: 'Harbor' },
     { emails: [{ label: 'work', address: 'a@example.com' }] },
     { phones: [{ label: 'home', number: ' ' }], company: ' ' },
@@ -47,7 +47,7 @@ test.each([
   ['a region', [createAddress(' ', 'Oregon')], 'Oregon'],
   ['a home region', [createAddress('')], 'Beijing'],
 ])('the one location of a contact can be %s', async (_, addresses, label) => {
-  const { topLocations } = await computeFor([{ addresses, phones: [BEIJING_PHONE] }]);
+  const { topLocations } = await computeFromFields([{ addresses, phones: [BEIJING_PHONE] }]);
   expect(topLocations).toEqual([{ label, contactIds: ['0'] }]);
 });
 
@@ -55,8 +55,13 @@ test.each([
   ['en', 'Beijing'],
   ['zh', '北京'],
 ])('spellings of a Chinese city count together in %s', async (language, label) => {
-  const { topLocations } = await computeFor(
-    [inCity('北京'), inCity('北京市'), inCity('BEIJING'), { phones: [BEIJING_PHONE] }],
+  const { topLocations } = await computeFromFields(
+    [
+      createCityFields('北京'),
+      createCityFields('北京市'),
+      createCityFields('BEIJING'),
+      { phones: [BEIJING_PHONE] },
+    ],
     language,
   );
   expect(topLocations).toEqual([{ label, contactIds: ['0', '1', '2', '3'] }]);
@@ -70,16 +75,20 @@ test.each([
   ['新疆维吾尔自治区乌鲁木齐市', '乌鲁木齐'],
   ['沙市', '沙市'],
 ])('%s is shown as %s', async (city, label) => {
-  expect((await computeFor([inCity(city)], 'zh')).topLocations[0].label).toBe(label);
+  expect((await computeFromFields([createCityFields(city)], 'zh')).topLocations[0].label).toBe(
+    label,
+  );
 });
 
 test('spellings of a company count together under the most frequent one', async () => {
   const companies = ['harbor  inc', 'Harbor Inc.', 'Harbor Inc.'];
-  const { topCompanies } = await computeFor(companies.map((company) => ({ company })));
+  const { topCompanies } = await computeFromFields(companies.map((company) => ({ company })));
   expect(topCompanies).toEqual([{ label: 'Harbor Inc.', contactIds: ['1', '2', '0'] }]);
 });
 
 test('a chart has the ten largest entries, with ties in label order', async () => {
-  const { topCompanies } = await computeFor([...'LKJIHGFEDCBAL'].map((company) => ({ company })));
+  const { topCompanies } = await computeFromFields(
+    [...'LKJIHGFEDCBAL'].map((company) => ({ company })),
+  );
   expect(topCompanies.map((entry) => entry.label).join('')).toBe('LABCDEFGHI');
 });

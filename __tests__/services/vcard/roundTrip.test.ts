@@ -21,7 +21,7 @@ const anyText = fc.array(fragment, { maxLength: 8 }).map((fragments) => fragment
 const text = anyText.map((value) => value.trim());
 const requiredText = text.filter(Boolean);
 const label = fc.oneof(fc.constantFrom(...PHONE_LABELS, ...WEBSITE_LABELS), requiredText);
-const rows = (fields) => fc.array(fc.record({ label, ...fields }), { maxLength: 3 });
+const createRowsArbitrary = (fields) => fc.array(fc.record({ label, ...fields }), { maxLength: 3 });
 
 const outgoingCard = fc.record({
   contact: fc
@@ -38,10 +38,10 @@ const outgoingCard = fc.record({
       department: text,
       jobTitle: text,
       note: anyText,
-      phones: rows({ number: requiredText }),
-      emails: rows({ address: requiredText }),
-      websites: rows({ url: requiredText }),
-      addresses: rows({
+      phones: createRowsArbitrary({ number: requiredText }),
+      emails: createRowsArbitrary({ address: requiredText }),
+      websites: createRowsArbitrary({ url: requiredText }),
+      addresses: createRowsArbitrary({
         street: requiredText,
         city: text,
         region: text,

@@ -32,7 +32,7 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
   const group = useGroup(groupId);
   const matches = useContactMatches(query, group?.memberIds);
   const selection = useContactSelection(matches);
-  useBackButton(selection.isActive, selection.finish);
+  useBackButton(selection.isActive, selection.finishSelection);
 
   const openDetails = useCallback(
     ({ id }: ContactSummary) => navigation.navigate('ContactDetails', { contactId: id }),
@@ -45,7 +45,7 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
       selectedCount={selection.contactIds.length}
       isAllSelected={selection.isAllSelected}
       onToggleAll={selection.toggleAll}
-      onClose={selection.finish}
+      onClose={selection.finishSelection}
     />
   ) : (
     <TabHeader
@@ -56,7 +56,7 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
             <IconButton
               icon="checkbox-multiple-marked-outline"
               label={t('common.select')}
-              onPress={selection.start}
+              onPress={selection.startSelection}
             />
           )}
           <IconButton icon="plus" label={t('contacts.newContact')} onPress={openEditor} />
@@ -65,7 +65,7 @@ export function ContactsScreen({ navigation }: TabScreenProps<'Contacts'>): Reac
     />
   );
   const footer = selection.isActive && (
-    <SelectionActions contactIds={selection.contactIds} onFinish={selection.finish} />
+    <SelectionActions contactIds={selection.contactIds} onFinish={selection.finishSelection} />
   );
 
   return (

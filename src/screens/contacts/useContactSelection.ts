@@ -11,8 +11,8 @@ interface ContactSelection {
   /** The selected contacts that still exist. */
   contactIds: string[];
   isAllSelected: boolean;
-  start(): void;
-  finish(): void;
+  startSelection(): void;
+  finishSelection(): void;
   /** Also starts selecting. */
   toggleContact(contact: ContactSummary): void;
   toggleAll(): void;
@@ -44,8 +44,8 @@ export function useContactSelection(matches: readonly TextMatch[]): ContactSelec
     contactIds,
     isAllSelected,
     toggleContact,
-    start: () => setIsActive(true),
-    finish() {
+    startSelection: () => setIsActive(true),
+    finishSelection() {
       setIsActive(false);
       setSelectedIds([]);
     },

@@ -45,7 +45,7 @@ export function DuplicatesScreen(): ReactElement {
     if (isConfirmed) setSummary(await merges.getState().mergeAll(certainGroups));
   }
 
-  const retry = (): void => runAction(duplicates.getState().refreshGroups);
+  const retrySearch = (): void => runAction(duplicates.getState().refreshGroups);
 
   return (
     <Screen
@@ -61,7 +61,7 @@ export function DuplicatesScreen(): ReactElement {
     >
       <ContactsGate>
         <AsyncContent
-          result={{ status, value: groups, error: null, retry }}
+          result={{ status, value: groups, error: null, retry: retrySearch }}
           loadingMessage={t('duplicates.searching')}
           errorTitle={t('duplicates.searchFailedTitle')}
         >

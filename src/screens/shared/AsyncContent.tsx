@@ -22,10 +22,10 @@ export function useAsyncResult<Value>(
     function startLoad(): void {
       loadValue().then(
         (value) => isCurrent && setResult({ status: 'ready', value }),
-        (error: unknown) => isCurrent && setResult({ status: 'error', error, retry }),
+        (error: unknown) => isCurrent && setResult({ status: 'error', error, retry: retryLoad }),
       );
     }
-    function retry(): void {
+    function retryLoad(): void {
       setResult({ status: 'loading' });
       startLoad();
     }

@@ -7,7 +7,7 @@ import { createTimeSlicer } from '../scheduling/timeSlicer';
 import { findRoot, isClustered, linkNodes, MAX_NAME_COUNT, type ClusterNode } from './clusters';
 import type { DuplicateGroup, Evidence } from './duplicateGroup';
 import { getKeysWithoutCallingCode } from './foreignNumbers';
-import { getEmailKey, getNameKey, getPersonKey } from './matchKeys';
+import { getEmailKey, getNameMatchKey, getPersonKey } from './matchKeys';
 
 /** The contacts that have one value in common. */
 interface Bucket extends Evidence {
@@ -36,7 +36,7 @@ export async function findDuplicateGroups(
   const nameBuckets: BucketsByKey = new Map();
 
   await forEachInSlices(contacts, slicer, (contact) => {
-    const node = { contact, nameKey: getNameKey(contact), parent: null, cluster: null };
+    const node = { contact, nameKey: getNameMatchKey(contact), parent: null, cluster: null };
     nodes.push(node);
     for (const { number } of contact.phones) {
       addToBucket(phoneBuckets, getPhoneKey(number, defaultRegion), node, 'phone', number);

@@ -26,7 +26,7 @@ export function getTextKey(text: string): string {
  * with no name. Word order counts only in Chinese, because other names are often stored with the
  * given and family fields swapped.
  */
-export function getNameKey(contact: ContactSummary): string {
+export function getNameMatchKey(contact: ContactSummary): string {
   const name = foldText(getDisplayName(contact));
   const words = name.split(WORD_SEPARATORS);
   const key = HAN_CHARACTER.test(name) ? toSimplified(words.join('')) : words.sort().join('');

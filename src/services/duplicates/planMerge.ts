@@ -2,7 +2,7 @@ import type { Contact } from '../contacts/contact';
 import { omitRowId, type ContactRow, type TextField } from '../contacts/contactFields';
 import { getDisplayName } from '../names/displayName';
 import { MAX_NICKNAME_LENGTH, splitWords } from '../tagging/nicknameText';
-import { getNameKey, getTextKey } from './matchKeys';
+import { getNameMatchKey, getTextKey } from './matchKeys';
 import { NAME_FIELDS, type MergePlan, type MergeSource } from './mergePlan';
 import { findMissingRows } from './mergeRows';
 import { getPhotoChecksum } from './photoChecksum';
@@ -57,7 +57,8 @@ function mergeName(plan: MergePlan, other: Contact): void {
 
   // The same name can be split differently: 王涛 in one field, or 王 and 涛 in two.
   const isSameName =
-    getNameKey({ ...other, nameSuffix: '' }) === getNameKey({ ...plan.contact, nameSuffix: '' });
+    getNameMatchKey({ ...other, nameSuffix: '' }) ===
+    getNameMatchKey({ ...plan.contact, nameSuffix: '' });
   if (!isSameName) plan.conflicts.push({ field: 'name', value: getDisplayName(other) });
   const mergeAffix = isSameName ? mergeTextField : addConflictIfDifferent;
   mergeAffix(plan, other, 'namePrefix');

@@ -1,6 +1,6 @@
 import { polyphonic } from 'pinyin-pro';
 
-import { transliterate } from './transliterate';
+import { transliterateText } from './transliterate';
 
 /**
  * Frequent characters whose other dictionary readings are archaic. Accepting those would list
@@ -45,7 +45,7 @@ function lookUpReadings(character: string): readonly string[] {
   const readings = dictionaryReadings.filter((reading) => /^[a-z]+$/.test(reading));
   if (readings.length === 0) {
     // any-ascii covers the rare characters that pinyin-pro lacks.
-    const reading = transliterate(character);
+    const reading = transliterateText(character);
     return reading === '' ? [] : [reading];
   }
   if (SINGLE_READING_CHARACTERS.includes(character)) readings.length = 1;

@@ -1,4 +1,4 @@
-import { transliterate } from './transliterate';
+import { transliterateText } from './transliterate';
 
 const KEY_BY_LETTER_INDEX = '22233344455566677778889999';
 const CHARACTER_CODE_A = 97;
@@ -14,5 +14,5 @@ export function mapLettersToKeys(spelling: string): string {
 
 /** The keys that spell `text`. Digits map to themselves; spaces and punctuation are dropped. */
 export function toKeypadDigits(text: string): string {
-  return mapLettersToKeys(transliterate(text));
+  return mapLettersToKeys(transliterateText(text));
 }

@@ -1,7 +1,7 @@
 import { getHanReadings } from './hanReadings';
 import type { NamePart, NameToken } from './nameToken';
 import { ITERATION_MARK, isHanCodePoint } from './scripts';
-import { transliterate } from './transliterate';
+import { transliterateText } from './transliterate';
 
 const ASCII_WORD = /^[A-Za-z0-9]+$/;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}\p{Nl}]/u;
@@ -67,7 +67,7 @@ export function splitTokens(text: string, part: NamePart, offset: number): NameT
     let readings: readonly string[];
     if (codePoint === ITERATION_MARK) readings = tokens[tokens.length - 1]?.readings ?? [];
     else if (isHan) readings = getHanReadings(text.slice(index, end));
-    else readings = [transliterate(text.slice(index, end))];
+    else readings = [transliterateText(text.slice(index, end))];
 
     const spelling = readings[0];
     if (spelling) {

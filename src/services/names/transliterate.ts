@@ -23,7 +23,7 @@ function romanizeSmallKana(text: string): string {
 }
 
 /** Reduces text in any script to lower-case ASCII letters and digits. */
-export function transliterate(text: string): string {
+export function transliterateText(text: string): string {
   if (ASCII_WORD.test(text)) return text.toLowerCase();
   // NFKC composes accents and voicing marks, and narrows full-width forms.
   const letters = text.replace(NON_WORD_CHARACTERS, '').normalize('NFKC');

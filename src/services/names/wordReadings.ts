@@ -2,7 +2,7 @@ import { pinyin } from 'pinyin-pro';
 
 import { type NameToken, setMainReading } from './nameToken';
 import { toSimplified } from './simplifiedForms';
-import { transliterate } from './transliterate';
+import { transliterateText } from './transliterate';
 
 /** 行 reads "hang" in the names of banks and shops, most of which pinyin-pro lacks. */
 const SHOP_SUFFIX = /[招农中交央投分支总商洋车琴表茶酒器米药金当卖师宝镜]行(?![政为动程星者健])/;
@@ -52,7 +52,7 @@ const SURNAME_ONLY_CHARACTERS = '曾曽缪繆';
 
 /** pinyin-pro's own tone removal takes as long as its lookup, and most syllables do not need it. */
 function removeTone(syllable: string): string {
-  return transliterate(syllable.replace(/[üǖǘǚǜ]/, 'v'));
+  return transliterateText(syllable.replace(/[üǖǘǚǜ]/, 'v'));
 }
 
 function getWordReadings(word: string): string[] {

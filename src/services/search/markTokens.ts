@@ -1,6 +1,6 @@
 import type { NameToken } from '../names/nameToken';
 import { createMarkedText, type MarkedText, type TextRange } from '../names/textRange';
-import { transliterate } from '../names/transliterate';
+import { transliterateText } from '../names/transliterate';
 import type { TokenSpan } from './alignTokens';
 
 const CHARACTER_WITH_MARKS = /.\p{M}*/gu;
@@ -13,12 +13,12 @@ export function getSourceRange(text: string, { token, reading, start, end }: Tok
     return { start: token.start + start, end: token.start + end };
   }
   // A phonetic field replaced the transliteration, so no letter maps to one character.
-  if (transliterate(word) !== reading) return { start: token.start, end: token.end };
+  if (transliterateText(word) !== reading) return { start: token.start, end: token.end };
 
   const range = { start: token.start, end: token.start };
   for (const character of word.match(CHARACTER_WITH_MARKS) ?? []) {
     range.end += character.length;
-    const letterCount = transliterate(text.slice(token.start, range.end)).length;
+    const letterCount = transliterateText(text.slice(token.start, range.end)).length;
     if (letterCount <= start) range.start = range.end;
     if (letterCount >= end) break;
   }

@@ -25,7 +25,7 @@ export type NativeDetails = Partial<ContactDetails> & { id: string };
  * expo-contacts uses the keys of contacts/labels.ts on both platforms and passes other text
  * through, so only a missing label needs translating.
  */
-export const DEFAULT_LABEL = 'other';
+const DEFAULT_LABEL = 'other';
 
 /** Pairs of a `Contact` key and its expo-contacts field. */
 export const TEXT_FIELDS = [

@@ -86,8 +86,8 @@ function formatLabeledProperty({ name, label, value }: LabeledProperty, index: n
 
 /** vCard 3.0 has no date without a year, so that case uses Apple's convention. */
 function formatBirthday({ year, month, day }: Birthday): string {
-  const pad = (value: number, length: number): string => String(value).padStart(length, '0');
-  const date = `${pad(year ?? APPLE_OMITTED_YEAR, 4)}-${pad(month, 2)}-${pad(day, 2)}`;
+  const padNumber = (value: number, length: number): string => String(value).padStart(length, '0');
+  const date = `${padNumber(year ?? APPLE_OMITTED_YEAR, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}`;
   return year === null ? `BDAY;X-APPLE-OMIT-YEAR=${APPLE_OMITTED_YEAR}:${date}` : `BDAY:${date}`;
 }
 

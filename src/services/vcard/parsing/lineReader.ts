@@ -46,14 +46,14 @@ export function createLineReader(onLine: (line: string) => void): LineReader {
     },
     end() {
       addLinesSeparatedByCr(remainder);
-      unfolder.flush();
+      unfolder.flushLine();
     },
   };
 }
 
 interface Unfolder {
   addLine(line: string): void;
-  flush(): void;
+  flushLine(): void;
 }
 
 /** Joins folded lines, and quoted-printable lines that end in a soft line break (`=`). */
@@ -64,7 +64,7 @@ function createUnfolder(onLine: (line: string) => void): Unfolder {
   /** The previous line, if it ended in a soft line break. */
   let softBreakLine: string | null = null;
 
-  function flush(): void {
+  function flushLine(): void {
     if (unfoldedLine !== '') onLine(unfoldedLine);
     unfoldedLine = '';
     isQuotedPrintable = null;
@@ -78,7 +78,7 @@ function createUnfolder(onLine: (line: string) => void): Unfolder {
     } else if (line[0] === ' ' || line[0] === '\t') {
       part = line.slice(1);
     } else if (line !== '') {
-      flush();
+      flushLine();
     }
 
     softBreakLine = null;
@@ -94,5 +94,5 @@ function createUnfolder(onLine: (line: string) => void): Unfolder {
     unfoldedLine += part;
   }
 
-  return { addLine, flush };
+  return { addLine, flushLine };
 }

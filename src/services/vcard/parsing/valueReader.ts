@@ -18,18 +18,18 @@ export class ValueReader {
 
   /** Keeps surrounding whitespace. */
   readMultilineText(property: Property): string {
-    return this.unescape(this.decode(property));
+    return this.unescapeText(this.decodeValue(property));
   }
 
   /** Returns '' for an absent property. */
   readText(property: Property | undefined): string {
-    return property ? this.unescape(this.decode(property)).trim() : '';
+    return property ? this.unescapeText(this.decodeValue(property)).trim() : '';
   }
 
   /** Splits after decoding, because a GBK or Big5 trail byte can equal a backslash. */
   readComponents(property: Property | undefined, separator: ';' | ',' = ';'): string[] {
     if (!property) return [];
-    const text = this.decode(escapeEncodedSemicolons(property));
+    const text = this.decodeValue(escapeEncodedSemicolons(property));
     const hasEscapes = text.includes('\\');
     const components: string[] = [];
     // On Hermes, this loop is faster than `split` and `map`.
@@ -38,16 +38,16 @@ export class ValueReader {
       while (hasEscapes && isEscaped(text, end));
       if (end === -1) end = text.length;
       const component = end > start ? text.slice(start, end).trim() : '';
-      components.push(hasEscapes ? this.unescape(component).trim() : component);
+      components.push(hasEscapes ? this.unescapeText(component).trim() : component);
     }
     return components;
   }
 
-  private decode({ header, rawValue }: Property): string {
+  private decodeValue({ header, rawValue }: Property): string {
     return this.decoder.decodeValue(rawValue, header);
   }
 
-  private unescape(text: string): string {
+  private unescapeText(text: string): string {
     return text.includes('\\') ? text.replace(this.escapePattern, resolveEscape) : text;
   }
 }
