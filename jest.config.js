@@ -12,7 +12,8 @@ const ES_MODULE_PACKAGES = [
 const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first rendered test of a file also compiles React Native.
+  testTimeout: 180_000,
   projects: [
     {
       // Runs without React Native, which also shows that the services do not depend on it.

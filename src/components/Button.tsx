@@ -24,7 +24,6 @@ interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,14 +35,13 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
-  accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -42,6 +42,7 @@ describe('toDialString', () => {
     ],
     ['a service code', ' *123# ', '*123#'],
     ['vanity letters', '1-800-FLOWERS', '18003569377'],
+    ['vanity letters after a local exchange', '212-555-HELP', '2125554357'],
     ['vanity words', '+1 (800) got junk', '+18004685865'],
     ['a vanity word with a spare letter', '1-800-MATTRESS', '18006288737'],
     ['a partly vanity number', '1-888-555-HELP', '18885554357'],

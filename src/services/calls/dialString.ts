@@ -18,6 +18,8 @@ const EXTENSION_MARKER =
 /** Letters are digits only after a toll-free code, so `555-0100 FAX` keeps its label out. */
 const VANITY_NUMBER =
   /(^|\D)((?:1[ .-]?)?\(?8(?:00|33|44|55|66|77|88)\)?[ .-]?)((?:\d{1,3}[ .-]?)?[a-z](?:[ .-]?[a-z\d]){3,})/i;
+/** With any other area code, only a form such as `212-555-HELP` is unambiguous. */
+const LOCAL_VANITY_NUMBER = /(^|\D)(\(?[2-9]\d\d\)?[ .-]?)([2-9]\d\d-[A-Z]{4})\b/;
 const VANITY_SUBSCRIBER_LENGTH = 7;
 /** Older phones store a pause as `p` and a wait as `w`. */
 const PAUSE_LETTERS = /(\d)([pw]+)(?=\d)/gi;
@@ -51,6 +53,7 @@ export function toDialString(text: string): string {
     .replace(OPTIONAL_TRUNK_PREFIX, '$1')
     .replace(AREA_CODE_SLASH, '$1')
     .replace(VANITY_NUMBER, convertVanityNumber)
+    .replace(LOCAL_VANITY_NUMBER, convertVanityNumber)
     .replace(PAUSE_LETTERS, convertPauseLetters)
     .replace(EXTENSION_MARKER, '$1,')
     .replace(SPACE_BETWEEN_NUMBERS, '$1\n');

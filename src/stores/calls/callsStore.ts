@@ -64,9 +64,10 @@ export function createCallsStore(
       publishCalls([{ record, owner }, ...get().calls]);
     }
 
+    // A return from a call changes no contact, so it does not re-read a long history.
     // The status is watched too, so the history also loads when the address book cannot be read.
-    contacts.subscribe(({ revision, status }, previous) => {
-      if (revision !== previous.revision || status !== previous.status) reloadCalls();
+    contacts.subscribe(({ contactsById, status }, previous) => {
+      if (contactsById !== previous.contactsById || status !== previous.status) reloadCalls();
     });
 
     return {
