@@ -22,7 +22,7 @@ export const test = previewTest.extend<{ capture: (name: string) => Promise<void
       await page.waitForTimeout(SETTLE_TIME_MS);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, testInfo.project.name, `${name}.png`),
-        style: '.system-notice { display: none }',
+        style: '.system-notice, .__expo_fast_refresh { display: none !important }',
       });
       expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
     });
