@@ -1,7 +1,12 @@
 import type { FieldPathByValue } from 'react-hook-form';
 
 import type { ContactFormValues } from '../../services/contacts/contactForm';
-import { LIST_FIELDS, type ListField, type TextField } from '../../services/contacts/contactFields';
+import {
+  LIST_FIELDS,
+  NAME_PART_FIELDS,
+  type ListField,
+  type TextField,
+} from '../../services/contacts/contactFields';
 import type { Language } from '../../services/i18n/translator';
 
 export type InputName = FieldPathByValue<ContactFormValues, string>;
@@ -17,16 +22,7 @@ export const NON_NAME_FIELDS: readonly NameField[] = [
 
 /** Chinese names and addresses are written from the largest unit to the smallest. */
 export const NAME_FIELDS: Record<Language, readonly NameField[]> = {
-  en: [
-    'namePrefix',
-    'givenName',
-    'middleName',
-    'familyName',
-    'nameSuffix',
-    'phoneticGiven',
-    'phoneticFamily',
-    ...NON_NAME_FIELDS,
-  ],
+  en: [...NAME_PART_FIELDS, ...NON_NAME_FIELDS],
   zh: [
     'namePrefix',
     'familyName',

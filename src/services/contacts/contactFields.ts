@@ -1,7 +1,7 @@
 import type { Birthday, Contact, LabeledRow } from './contact';
 
-/** The single-value text fields that a `ContactPatch` can hold. */
-export const TEXT_FIELDS = [
+/** The parts of a personal name, which a merge and its undo treat as one value. */
+export const NAME_PART_FIELDS = [
   'namePrefix',
   'givenName',
   'middleName',
@@ -9,6 +9,11 @@ export const TEXT_FIELDS = [
   'nameSuffix',
   'phoneticGiven',
   'phoneticFamily',
+] as const;
+
+/** The single-value text fields that a `ContactPatch` can hold. */
+export const TEXT_FIELDS = [
+  ...NAME_PART_FIELDS,
   'company',
   'department',
   'jobTitle',

@@ -22,14 +22,3 @@ export interface MergePlan {
   photo: Uint8Array | null;
   conflicts: MergeConflict[];
 }
-
-/** The parts of a name, which a merge and its undo treat as one value. */
-export const NAME_FIELDS = [
-  'namePrefix',
-  'givenName',
-  'middleName',
-  'familyName',
-  'nameSuffix',
-  'phoneticGiven',
-  'phoneticFamily',
-] as const;

@@ -1,9 +1,14 @@
 import type { Contact } from '../contacts/contact';
-import { omitRowId, type ContactRow, type TextField } from '../contacts/contactFields';
+import {
+  NAME_PART_FIELDS,
+  omitRowId,
+  type ContactRow,
+  type TextField,
+} from '../contacts/contactFields';
 import { getDisplayName } from '../names/displayName';
 import { MAX_NICKNAME_LENGTH, splitWords } from '../tagging/nicknameText';
 import { getNameMatchKey, getTextKey } from './matchKeys';
-import { NAME_FIELDS, type MergePlan, type MergeSource } from './mergePlan';
+import { type MergePlan, type MergeSource } from './mergePlan';
 import { findMissingRows } from './mergeRows';
 import { getPhotoChecksum } from './photoChecksum';
 
@@ -51,7 +56,7 @@ function addConflictIfDifferent(plan: MergePlan, other: Contact, field: TextFiel
 
 function mergeName(plan: MergePlan, other: Contact): void {
   if (isOneNameContained(plan.contact, other)) {
-    for (const field of NAME_FIELDS) mergeTextField(plan, other, field);
+    for (const field of NAME_PART_FIELDS) mergeTextField(plan, other, field);
     return;
   }
 

@@ -1,5 +1,6 @@
 import type { Contact } from '../contacts/contact';
 import {
+  NAME_PART_FIELDS,
   areBirthdaysEqual,
   areRowsEqual,
   type ContactRow,
@@ -8,13 +9,13 @@ import {
 import { isPatchEmpty } from '../contacts/contactPatch';
 import { createMissingFieldsPatch } from '../contacts/missingFields';
 import { removeTags, splitWords } from '../tagging/nicknameText';
-import { NAME_FIELDS, type MergeSource } from './mergePlan';
+import { type MergeSource } from './mergePlan';
 import { findMissingRows } from './mergeRows';
 import { planMerge } from './planMerge';
 
 /** The fields of each set revert together, so an edited name is never left half reverted. */
 const TEXT_FIELD_SETS: readonly (readonly TextField[])[] = [
-  NAME_FIELDS,
+  NAME_PART_FIELDS,
   ['company'],
   ['department'],
   ['jobTitle'],
